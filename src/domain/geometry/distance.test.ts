@@ -1,0 +1,34 @@
+import { formatDistance, measureDistanceToGeometry } from './distance';
+
+const position = { lat: 49.8977, lon: -97.14 };
+
+test('distance is measured to a segment, not to its nearest vertex', () => {
+  const distance = measureDistanceToGeometry(position, {
+    type: 'LineString',
+    coordinates: [
+      [-97.16, 49.895],
+      [-97.12, 49.895],
+    ],
+  });
+  expect(Math.abs(distance - 300)).toBeLessThan(2);
+});
+
+test('the points of a MultiPoint are not joined into a line', () => {
+  const distance = measureDistanceToGeometry(position, {
+    type: 'MultiPoint',
+    coordinates: [
+      [-97.16, 49.8977],
+      [-97.13, 49.8977],
+    ],
+  });
+  expect(Math.round(distance / 10) * 10).toBe(720);
+});
+
+test.each([
+  [447, '450 m'],
+  [996, '1.0 km'],
+  [1240, '1.2 km'],
+  [14_400, '14 km'],
+])('%d metres reads "%s"', (metres, expected) => {
+  expect(formatDistance(metres)).toBe(expected);
+});

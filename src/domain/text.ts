@@ -1,0 +1,24 @@
+// English phrases built from counts and lists.
+
+/** "1 closure" or "2 closures". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "a", "a and b" or "a, b and c". */
+export function formatList(items: string[]): string {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
+}
+
+/** Joins the non-empty `parts` of a secondary line with a middle dot. */
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
