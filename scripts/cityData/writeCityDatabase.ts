@@ -7,6 +7,7 @@ import type { AreaKind } from '../../src/services/cityDatabase/areas';
 import type { CitySource, Polygons } from './citySource';
 import { writeGazetteerTables } from './gazetteer/writeGazetteerTables';
 import { insertRows } from './insertRows';
+import { writeNetworkTables } from './network/writeNetworkTables';
 
 // `rings` holds one polygon: encoded polylines separated by spaces.
 const SCHEMA = `
@@ -50,4 +51,5 @@ export function writeCityDatabase(
     ),
   ]);
   writeGazetteerTables(database, source);
+  writeNetworkTables(database, source);
 }

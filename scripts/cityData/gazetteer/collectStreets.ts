@@ -40,7 +40,7 @@ export function findCentralPoint<Point extends Coordinates>(
   return findNearest(points, computeCentroid(points));
 }
 
-function formatCivicStreetName(address: SourceAddress): string {
+export function formatCivicStreetName(address: SourceAddress): string {
   return [address.streetName, address.streetType, address.streetDirection]
     .filter(Boolean)
     .join(' ');
