@@ -18,7 +18,7 @@ import {
   type GraphEdge,
   type GraphNode,
 } from './buildStreetGraph';
-import { insertRows } from './insertRows';
+import { insertRows } from '../insertRows';
 
 const SCHEMA = `
   CREATE TABLE street_tiles (

@@ -13,7 +13,7 @@ import {
 import type { TransitStop } from '../../../src/domain/transit/transitNetwork';
 import type { PatternStop } from '../../../src/domain/transit/transitPattern';
 import type { SourcePattern, SourceTransit } from '../citySource';
-import { insertRows } from './insertRows';
+import { insertRows } from '../insertRows';
 import { locateStops } from './locateStops';
 
 const SCHEMA = `
