@@ -1,0 +1,15 @@
+// Reports each return to the foreground, through AppState.
+
+import { AppState } from 'react-native';
+import type { ForegroundMonitor } from '../appDependencies';
+
+export const foregroundMonitor: ForegroundMonitor = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+};
