@@ -1,6 +1,7 @@
 // Reads and checks all official exports, and combines them into a CitySource.
 
 import { toCoordinates } from '../../../src/domain/geometry/coordinates';
+import { formatCount } from '../../../src/domain/text';
 import type {
   CitySource,
   SourceAddress,
@@ -112,7 +113,7 @@ export async function readCitySource(
     const { rows, rejections } = await withErrorLocation(file.location, () =>
       parseExport(file.bytes, rowSchema, minimumRowCounts[name])
     );
-    reportProgress(`  ${rows.length} rows`);
+    reportProgress(`  ${formatCount(rows.length, 'row')}`);
     rejections.forEach(rejection => reportProgress(`  left out ${rejection}`));
     return rows as DatasetRow<Name>[];
   }

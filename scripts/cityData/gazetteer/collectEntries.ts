@@ -34,6 +34,17 @@ const ARTERIAL_SEGMENT_PROMINENCE = 10;
 const NEIGHBOURHOOD_PROMINENCE = 300;
 const LANDMARK_PROMINENCE = 1500;
 
+// Former and informal names, by the City's name for a street or neighbourhood.
+const ALIASES = new Map([
+  ['Abinojii Mikanah', ['Bishop Grandin']],
+  ['Portage & Main', ['Downtown']],
+  ['River-Osborne', ['Osborne Village']],
+]);
+
+function listAliasWords(label: string): string[][] {
+  return (ALIASES.get(label) ?? []).map(splitWords);
+}
+
 function toStreetEntry(street: Street): Entry {
   const address = findCentralPoint(street.addresses);
   const vertices = street.segments.flatMap(({ line }) =>
@@ -54,7 +65,7 @@ function toStreetEntry(street: Street): Entry {
     prominence:
       street.addresses.length +
       arterialSegments.length * ARTERIAL_SEGMENT_PROMINENCE,
-    names: [street.nameWords],
+    names: [street.nameWords, ...listAliasWords(street.label)],
     streetType: street.streetType,
     direction: street.direction,
     civicStreetName: street.civicStreetName,
@@ -98,7 +109,7 @@ function collectNeighbourhoodEntries(streets: Street[]): Entry[] {
       detail: 'Neighbourhood',
       point: findCentralPoint(members) ?? computeCentroid(members),
       prominence: NEIGHBOURHOOD_PROMINENCE,
-      names: [splitWords(name)],
+      names: [splitWords(name), ...listAliasWords(name)],
     })
   );
 }

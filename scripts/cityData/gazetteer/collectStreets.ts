@@ -46,6 +46,11 @@ export function formatCivicStreetName(address: SourceAddress): string {
     .join(' ');
 }
 
+// The export repeats the type of a highway: "PTH 59 PTH".
+function formatSegmentName({ streetName }: SourceSegment): string {
+  return streetName.replace(/^(PTH|PR)( \d+) \1/, '$1$2');
+}
+
 function toTitleCase(text: string): string {
   return text.replace(/\B(?<!\bMC)[A-Z]|(?<=')S\b/g, letter =>
     letter.toLowerCase()
@@ -98,12 +103,12 @@ export function collectStreets(
     ({ streetName, qualifier }) =>
       streetName && !SYNTHETIC_NAME.test(streetName) && qualifier !== 'Railway'
   );
-  const segmentGroups = groupBy(namedSegments, 'streetName');
+  const segmentGroups = groupBy(namedSegments, formatSegmentName);
   for (const [name, group] of Object.entries(segmentGroups)) {
     const street = getStreet(name);
     // The street files have the better spelling; the commonest one wins.
     if (group.length > street.segments.length) {
-      street.label = name.replace(/\s+/g, ' ');
+      street.label = name;
     }
     street.segments.push(...group);
   }

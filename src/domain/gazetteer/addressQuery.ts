@@ -19,7 +19,7 @@ const UNIT =
   /(?:#|\b(?:unite?|apt|app|apartment|appartement|suite|bureau|room)(?![a-z]))[\s.#]*(?:[a-z]{0,2}\d+[a-z]?|[a-z])\b|\bste[\s.#]*\d+\b/g;
 // The unit of "10-138 Regis Dr", "5B 1975 Corydon Ave" or "B-12 Main St".
 const LEADING_UNIT =
-  /^(?:[a-z]{0,2}\d+[a-z]?[\s,/-]+|[a-z]{1,2}\s*-\s*)(?=\d+[a-z]?\b)/;
+  /^(?:[a-z]{0,2} ?\d+[a-z]?[\s,/-]+|[a-z\d]{1,6} ?- ?){1,2}(?=\d+[a-z]?\b)/;
 // The fraction of "12 1/2" is replaced by this before a unit is looked for.
 const HALF = '½';
 const LEADING_NUMBER =
@@ -46,6 +46,7 @@ function cleanText(text: string): string {
     .replace(/\s+/g, ' ')
     .replace(/[‐-―−]/g, '-')
     .replace(/(\d)[ -]1\/2(?!\d)/, `$1${HALF}`)
+    .replace(/\b(\d),(\d{3})\b/, '$1$2')
     .replace(POSTAL_CODE, ' ');
   // A pasted address can start with the name of a business or a person.
   const withoutAddressee = folded.replace(/^[^\d,]+,\s*(?=\d.*[a-z]{3})/, '');

@@ -7,6 +7,7 @@ import {
   CITY_WORDS,
   DIRECTION_WORDS,
   DIRECTIONS,
+  isStreetWord,
   PARTICLES,
   STREET_TYPE_WORDS,
   STREET_TYPES,
@@ -25,7 +26,7 @@ export const COSTS = {
   unknownLocality: 3,
   nearestNumber: 7,
   typo: 8,
-  shortenedName: 9,
+  shortenedName: 10,
   otherStreetWord: 10,
 };
 
@@ -45,9 +46,7 @@ function scoreWord(typed: string, spellings: string[] = []): number {
   }
   // "St" is another type, not a misspelt "Pt".
   const isMisspelt =
-    !STREET_TYPE_WORDS.has(typed) &&
-    !DIRECTION_WORDS.has(typed) &&
-    spellings.some(word => isOneTypoApart(typed, word));
+    !isStreetWord(typed) && spellings.some(word => isOneTypoApart(typed, word));
   return isMisspelt || spellings.some(word => word.startsWith(typed))
     ? COSTS.unfinishedWord
     : Infinity;
@@ -62,71 +61,79 @@ function isInLocality(words: string[], neighbourhood: string): boolean {
   return !typed || splitWords(neighbourhood).join('').includes(typed);
 }
 
+function scoreType(word: string | undefined, streetType: string): number {
+  if (!word) {
+    return streetType ? COSTS.omittedWord : 0;
+  }
+  const cost = scoreWord(word, STREET_TYPES.get(streetType));
+  // Residents add a type to streets that have none: "Broadway Ave".
+  const otherTypeCost = streetType ? COSTS.otherStreetWord : COSTS.extraWord;
+  return STREET_TYPE_WORDS.has(word) ? Math.min(cost, otherTypeCost) : cost;
+}
+
+function scoreDirection(word: string | undefined, direction: string): number {
+  if (!word) {
+    return direction ? COSTS.omittedWord : 0;
+  }
+  const cost = scoreWord(word, DIRECTIONS.get(direction));
+  return DIRECTION_WORDS.has(word)
+    ? Math.min(cost, COSTS.otherStreetWord)
+    : cost;
+}
+
 /** Scores `words` as a street type and a direction, in either order. */
-function scoreStreetWords(words: string[], name: MatchedName): number {
-  const scoreType = (word?: string): number => {
-    if (!word) {
-      return name.streetType ? COSTS.omittedWord : 0;
-    }
-    return Math.min(
-      scoreWord(word, STREET_TYPES.get(name.streetType)),
-      STREET_TYPE_WORDS.has(word) ? COSTS.otherStreetWord : Infinity
-    );
-  };
-  const scoreDirection = (word?: string): number => {
-    if (!word) {
-      return name.direction ? COSTS.omittedWord : 0;
-    }
-    return Math.min(
-      scoreWord(word, DIRECTIONS.get(name.direction)),
-      DIRECTION_WORDS.has(word) ? COSTS.otherStreetWord : Infinity
-    );
-  };
+function scoreStreetWords(
+  words: string[],
+  { streetType, direction }: MatchedName
+): number {
   const [first, second] = words;
   return words.length > 2
     ? Infinity
     : Math.min(
-        scoreType(first) + scoreDirection(second),
-        scoreDirection(first) + scoreType(second)
+        scoreType(first, streetType) + scoreDirection(second, direction),
+        scoreDirection(first, direction) + scoreType(second, streetType)
       );
 }
 
-function isIgnorableLeadingWord(word: string): boolean {
-  return (
-    PARTICLES.has(word) || (word.length === 1 && !DIRECTION_WORDS.has(word))
-  );
+/** Scores the words that follow the street without a comma. */
+function scoreExtraWords(
+  words: string[],
+  name: MatchedName,
+  isStreetComplete: boolean
+): number {
+  const [firstWord, secondWord] = words;
+  if (!firstWord) {
+    return 0;
+  }
+  // The "W" of "Yale Ave W" is a direction, not the start of "Winnipeg";
+  // the "West" of "Bannatyne Ave West Alexander" is not.
+  const startsNeighbourhood =
+    splitWords(name.neighbourhood).slice(0, 2).join() ===
+    `${firstWord},${secondWord}`;
+  if (isStreetWord(firstWord) && !startsNeighbourhood) {
+    return COSTS.otherStreetWord;
+  }
+  if (isInLocality(words, name.neighbourhood)) {
+    return COSTS.extraWord;
+  }
+  return isStreetComplete ? COSTS.unknownLocality : Infinity;
 }
 
-// Tries each division of the trailing words into street words and locality.
+// Tries each division of the trailing words into street words and extra words.
 function scoreSurroundingWords(
   { split: { leadingWords, trailingWords } }: NamePattern,
   name: MatchedName
 ): number {
-  const prefixWords = leadingWords.filter(
-    word => !isIgnorableLeadingWord(word)
-  );
-  let lowestCost = Infinity;
-  for (let count = 0; count <= Math.min(2, trailingWords.length); count++) {
+  const prefixWords = leadingWords.filter(word => !PARTICLES.has(word));
+  const costs = [0, 1, 2].map(count => {
     const streetWords = [...prefixWords, ...trailingWords.slice(0, count)];
-    const locality = trailingWords.slice(count);
-    const [nextWord] = locality;
-    let cost = scoreStreetWords(streetWords, name);
-    if (
-      nextWord &&
-      (DIRECTION_WORDS.has(nextWord) || STREET_TYPE_WORDS.has(nextWord)) &&
-      locality.length === 1
-    ) {
-      cost += COSTS.otherStreetWord;
-    } else if (nextWord && isInLocality(locality, name.neighbourhood)) {
-      cost += COSTS.extraWord;
-    } else if (nextWord) {
-      // Unknown words are ignored only after a complete street name.
-      const isNameComplete = count > 0 && !DIRECTION_WORDS.has(nextWord);
-      cost += isNameComplete ? COSTS.unknownLocality : Infinity;
-    }
-    lowestCost = Math.min(lowestCost, cost);
-  }
-  return lowestCost + (leadingWords.length > 0 ? COSTS.extraWord : 0);
+    const isStreetComplete = streetWords.some(isStreetWord);
+    return (
+      scoreStreetWords(streetWords, name) +
+      scoreExtraWords(trailingWords.slice(count), name, isStreetComplete)
+    );
+  });
+  return Math.min(...costs) + (leadingWords.length > 0 ? COSTS.extraWord : 0);
 }
 
 function scoreKey(pattern: NamePattern, name: MatchedName): number {

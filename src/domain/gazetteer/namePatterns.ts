@@ -1,16 +1,19 @@
 // Turns query words into patterns for the search keys. A key is a name without
 // spaces, street type or direction: "stmarys" for St Mary's Rd.
 
+import partition from 'lodash-es/partition';
+import type { AddressQuery } from './addressQuery';
 import {
   CITY_WORDS,
-  DIRECTION_WORDS,
+  isStreetWord,
   PARTICLES,
   STREET_TYPE_WORDS,
 } from './vocabulary';
 import { buildTypoPatterns } from './words';
 
 /** One way to divide the query's words into a name and the words around it. */
-export interface NameSplit {
+interface NameSplit {
+  numberSuffix: string;
   leadingWords: string[];
   key: string;
   trailingWords: string[];
@@ -27,35 +30,46 @@ export interface NamePattern {
 
 const MAX_LEADING_WORD_COUNT = 3;
 const MAX_KEY_LENGTH = 48;
+const MIN_SHORTENED_KEY_LENGTH = 4;
 const MIN_TYPO_KEY_LENGTH = 2;
 const MIN_TYPO_PREFIX_LENGTH = 5;
-// Each pattern is one SQL parameter, of which SQLite 3.9 allows 999.
+// Each pattern is one row of a VALUES list; SQLite's compound limit is 500.
 const MAX_PATTERN_COUNT = 480;
 
-function isStreetWord(word: string): boolean {
-  return STREET_TYPE_WORDS.has(word) || DIRECTION_WORDS.has(word);
+// "rue Main", "West Pacific Ave" and "the Forks". A leading "St" is "Saint".
+function canPrecedeName(word = ''): boolean {
+  return word !== 'st' && (isStreetWord(word) || PARTICLES.has(word));
 }
 
-// "rue Main", "West Pacific Ave", "the Forks", and the suffix of "12 A Main".
-function canPrecedeName(word: string): boolean {
-  return isStreetWord(word) || PARTICLES.has(word) || word.length === 1;
-}
-
-function listSplits(words: string[]): NameSplit[] {
+function splitWordList(words: string[], numberSuffix: string): NameSplit[] {
   const splits: NameSplit[] = [];
   for (let start = 0; start <= MAX_LEADING_WORD_COUNT; start++) {
     for (let end = start + 1; end <= words.length; end++) {
       splits.push({
+        numberSuffix,
         leadingWords: words.slice(0, start),
         key: words.slice(start, end).join(''),
         trailingWords: words.slice(end),
       });
     }
-    if (!canPrecedeName(words[start] ?? '')) {
+    if (!canPrecedeName(words[start])) {
       break;
     }
   }
   return splits.filter(split => split.key.length <= MAX_KEY_LENGTH);
+}
+
+function listSplits(query: AddressQuery): NameSplit[] {
+  const { streetNumber, numberSuffix, words } = query;
+  const [firstWord = '', ...otherWords] = words;
+  // The letter is a suffix in "12 A Main St", but not in "12 E Mint Pl".
+  const mayBeSuffix = streetNumber !== null && /^[a-n]$/.test(firstWord);
+  return [
+    ...splitWordList(words, numberSuffix),
+    ...(mayBeSuffix
+      ? splitWordList(otherWords, numberSuffix + firstWord.toUpperCase())
+      : []),
+  ];
 }
 
 // "mainst": the omitted space is the typo.
@@ -63,48 +77,60 @@ function listJoinedTypeSplits(split: NameSplit): NameSplit[] {
   return [...STREET_TYPE_WORDS]
     .filter(type => split.key.endsWith(type) && split.key !== type)
     .map(type => ({
-      leadingWords: split.leadingWords,
+      ...split,
       key: split.key.slice(0, -type.length),
       trailingWords: [type, ...split.trailingWords],
     }));
 }
 
-/** Without `words`, the single pattern matches every name. */
-export function buildLiteralPatterns(words: string[]): NamePattern[] {
+/** For a query without words, the single pattern matches every name. */
+export function buildLiteralPatterns(query: AddressQuery): NamePattern[] {
+  const { numberSuffix, words } = query;
   const splits = words.length
-    ? listSplits(words)
-    : [{ leadingWords: [], key: '', trailingWords: [] }];
+    ? listSplits(query)
+    : [{ numberSuffix, leadingWords: [], key: '', trailingWords: [] }];
   return splits.map(split => ({
     split,
     text: split.key,
-    allowsPrefix: split.trailingWords.length === 0 || split.key.length >= 4,
+    allowsPrefix:
+      split.trailingWords.length === 0 ||
+      split.key.length >= MIN_SHORTENED_KEY_LENGTH,
     hasTypo: false,
   }));
 }
 
-/** Patterns for a name with one typo; the words after it must have none. */
-export function buildMisspeltPatterns(words: string[]): NamePattern[] {
-  const splits = listSplits(words).filter(
-    ({ key, trailingWords: [nextWord] }) =>
-      key.length >= MIN_TYPO_KEY_LENGTH &&
-      (!nextWord || isStreetWord(nextWord) || CITY_WORDS.includes(nextWord))
-  );
-  return splits
-    .flatMap(split => [
-      ...listJoinedTypeSplits(split).map(joined => ({
-        split: joined,
-        text: joined.key,
-        allowsPrefix: false,
-        hasTypo: true,
-      })),
-      ...buildTypoPatterns(split.key).map(text => ({
-        split,
-        text,
-        allowsPrefix:
-          split.trailingWords.length === 0 &&
-          split.key.length >= MIN_TYPO_PREFIX_LENGTH,
-        hasTypo: true,
-      })),
-    ])
+function buildSplitTypoPatterns(split: NameSplit): NamePattern[] {
+  const allowsPrefix =
+    split.trailingWords.length === 0 &&
+    split.key.length >= MIN_TYPO_PREFIX_LENGTH;
+  return [
+    ...listJoinedTypeSplits(split).map(joined => ({
+      split: joined,
+      text: joined.key,
+      allowsPrefix: false,
+      hasTypo: true,
+    })),
+    ...buildTypoPatterns(split.key).map(text => ({
+      split,
+      text,
+      allowsPrefix,
+      hasTypo: true,
+    })),
+  ];
+}
+
+/**
+ * Returns the patterns for a name with one typo, in batches to try in order.
+ * The last batch has the patterns that start with `?` and so scan every key.
+ */
+export function buildTypoPatternBatches(query: AddressQuery): NamePattern[][] {
+  const patterns = listSplits(query)
+    .filter(
+      ({ key, trailingWords: [nextWord] }) =>
+        key.length >= MIN_TYPO_KEY_LENGTH &&
+        (!nextWord || isStreetWord(nextWord) || CITY_WORDS.includes(nextWord))
+    )
+    .flatMap(buildSplitTypoPatterns)
     .slice(0, MAX_PATTERN_COUNT);
+  return partition(patterns, ({ text }) => !text.startsWith('?'));
 }

@@ -68,6 +68,11 @@ export const DIRECTIONS = buildVocabulary([
 export const STREET_TYPE_WORDS = new Set([...STREET_TYPES.values()].flat());
 export const DIRECTION_WORDS = new Set([...DIRECTIONS.values()].flat());
 
+/** True for any spelling of a street type or a direction. */
+export function isStreetWord(word: string): boolean {
+  return STREET_TYPE_WORDS.has(word) || DIRECTION_WORDS.has(word);
+}
+
 /** Words of a pasted mailing address that follow the street. */
 export const CITY_WORDS = ['winnipeg', 'wpg', 'manitoba', 'mb', 'canada'];
 

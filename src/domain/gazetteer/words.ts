@@ -1,5 +1,6 @@
 // Text normalization shared by the search index and by queries.
 
+import { distance } from 'fastest-levenshtein';
 import deburr from 'lodash-es/deburr';
 
 /** Lower-cases `text` and removes its accents and apostrophes. */
@@ -32,14 +33,9 @@ export function buildTypoPatterns(word: string): string[] {
 
 /** True when one edit, counting a transposition, turns `typed` into `word`. */
 export function isOneTypoApart(typed: string, word: string): boolean {
+  const editCount = distance(typed, word);
   return (
-    Math.abs(typed.length - word.length) <= 1 &&
-    buildTypoPatterns(typed).some(
-      pattern =>
-        pattern.length === word.length &&
-        [...pattern].every(
-          (character, index) => character === '?' || character === word[index]
-        )
-    )
+    editCount === 1 ||
+    (editCount === 2 && buildTypoPatterns(typed).includes(word))
   );
 }

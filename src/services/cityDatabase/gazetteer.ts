@@ -74,17 +74,22 @@ async function findAddresses(
         ? measureDistance(near, fromStoredCoordinates(match))
         : 0
   );
-  const groups = matches.map(async (match, index) => {
+  // Near numbers come only from the best match or a street that was spelled out.
+  const streetsLackingNumber = matches
+    .filter(
+      (match, index) =>
+        match.streetNumber === null &&
+        query.words.length > 0 &&
+        (index === 0 || match.cost <= COSTS.nearestNumber + COSTS.omittedWord)
+    )
+    .slice(0, MAX_NEAREST_NUMBER_STREET_COUNT);
+  const groups = matches.map(async match => {
     if (match.streetNumber !== null) {
-      const isOtherSuffix =
-        query.numberSuffix !== '' && query.numberSuffix !== match.numberSuffix;
-      return [toAddressResult({ ...match, streetNumber }, isOtherSuffix)];
+      return [
+        toAddressResult({ ...match, streetNumber }, match.lacksTypedSuffix),
+      ];
     }
-    const offersNumbers =
-      index < MAX_NEAREST_NUMBER_STREET_COUNT &&
-      matches[0]?.streetNumber === null &&
-      query.words.length > 0;
-    if (!offersNumbers) {
+    if (!streetsLackingNumber.includes(match)) {
       return [];
     }
     const rows = await findNearestNumbers(

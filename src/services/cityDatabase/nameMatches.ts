@@ -10,7 +10,7 @@ import {
 } from '../../domain/gazetteer/matchCost';
 import {
   buildLiteralPatterns,
-  buildMisspeltPatterns,
+  buildTypoPatternBatches,
   type NamePattern,
 } from '../../domain/gazetteer/namePatterns';
 import type { SqlReader } from '../storage/sqlDatabase';
@@ -31,6 +31,8 @@ interface NameRow extends MatchedName, Omit<AddressRow, 'streetNumber'> {
 
 export interface NameMatch extends NameRow {
   cost: number;
+  /** True when a suffix was typed and the address has another, or none. */
+  lacksTypedSuffix: boolean;
 }
 
 const MAX_ROW_COUNT = 40;
@@ -65,14 +67,20 @@ function buildNameSql(patterns: NamePattern[], condition: string): string {
     LIMIT ${MAX_ROW_COUNT}`;
 }
 
-function scoreNumber(query: AddressQuery, row: NameRow): number {
-  if (query.streetNumber === null) {
-    return 0;
+function scoreRow(
+  query: AddressQuery,
+  pattern: NamePattern,
+  row: NameRow
+): NameMatch {
+  const { numberSuffix } = pattern.split;
+  const isOtherSuffix = row.numberSuffix !== numberSuffix;
+  let cost = computeMatchCost(query, pattern, row);
+  if (row.streetNumber !== null) {
+    cost += isOtherSuffix ? COSTS.otherSuffix : 0;
+  } else if (query.streetNumber !== null) {
+    cost += COSTS.nearestNumber;
   }
-  if (row.streetNumber === null) {
-    return COSTS.nearestNumber;
-  }
-  return row.numberSuffix === query.numberSuffix ? 0 : COSTS.otherSuffix;
+  return { ...row, cost, lacksTypedSuffix: isOtherSuffix && !!numberSuffix };
 }
 
 async function matchPatterns(
@@ -93,36 +101,39 @@ async function matchPatterns(
       query.streetNumber,
     ]
   );
-  return rows.flatMap(row => {
-    const pattern = patterns[row.patternIndex];
-    const cost = pattern
-      ? computeMatchCost(query, pattern, row) + scoreNumber(query, row)
-      : Infinity;
-    return cost < Infinity ? [{ ...row, cost }] : [];
-  });
+  return rows
+    .flatMap(row => {
+      const pattern = patterns[row.patternIndex];
+      return pattern ? scoreRow(query, pattern, row) : [];
+    })
+    .filter(match => match.cost < Infinity);
 }
 
 /**
- * Returns matches, best first, in one statement, or two when a typo could give
- * a better one. `condition` is SQL that restricts the entries, aliased `e`.
+ * Returns matches, best first, in one statement, or up to three when there may
+ * be a typo. `condition` is SQL that restricts the entries, aliased `e`.
  */
 export async function findNameMatches(
   database: SqlReader,
   query: AddressQuery,
   condition = '1'
 ): Promise<NameMatch[]> {
-  const literalPatterns = buildLiteralPatterns(query.words);
-  let matches = await matchPatterns(
+  const literalPatterns = buildLiteralPatterns(query);
+  const matches = await matchPatterns(
     database,
     query,
     literalPatterns,
     condition
   );
-  if (matches.every(match => match.cost >= COSTS.typo)) {
-    const patterns = buildMisspeltPatterns(query.words);
-    matches = matches.concat(
-      await matchPatterns(database, query, patterns, condition)
-    );
+  const couldTypoBeBetter = (): boolean =>
+    matches.every(match => match.cost > COSTS.typo + COSTS.omittedWord);
+  const batches = couldTypoBeBetter() ? buildTypoPatternBatches(query) : [];
+  for (const patterns of batches) {
+    if (couldTypoBeBetter()) {
+      matches.push(
+        ...(await matchPatterns(database, query, patterns, condition))
+      );
+    }
   }
   return uniqBy(
     sortBy(matches, ['cost', match => -match.prominence]),
