@@ -1,5 +1,6 @@
 // Parses one CSV export into validated rows.
 
+import { isUtf8 } from 'node:buffer';
 import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
 
@@ -36,7 +37,7 @@ function matchColumns(
   for (const column of expectedColumns) {
     if (!columns.includes(column)) {
       throw new Error(
-        `missing column "${column}"; expected a comma-separated UTF-8 header in the first line, found ${quoteValue(headers.join(','))}`
+        `missing column "${column}"; expected a comma-separated header in the first line, found ${quoteValue(headers.join(','))}`
       );
     }
     if (columns.indexOf(column) !== columns.lastIndexOf(column)) {
@@ -52,6 +53,9 @@ export function parseExport<Schema extends z.ZodObject>(
   schema: Schema,
   minimumRowCount: number
 ): ParsedExport<z.output<Schema>> {
+  if (!isUtf8(bytes)) {
+    throw new Error('the file is not UTF-8 text; save it as CSV UTF-8');
+  }
   const rows: z.output<Schema>[] = [];
   const rejections: string[] = [];
   parse<Record<string, string>>(bytes, {

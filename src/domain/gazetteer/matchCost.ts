@@ -25,7 +25,8 @@ export const COSTS = {
   partialName: 3,
   unknownLocality: 3,
   nearestNumber: 7,
-  typo: 8,
+  omittedLetter: 8,
+  otherTypo: 8.5,
   shortenedName: 10,
   otherStreetWord: 10,
 };
@@ -137,7 +138,12 @@ function scoreSurroundingWords(
 }
 
 function scoreKey(pattern: NamePattern, name: MatchedName): number {
-  let cost = pattern.hasTypo ? COSTS.typo : 0;
+  let cost = 0;
+  if (pattern.hasTypo) {
+    // A name has far fewer omissions than other typos, so each is likelier.
+    const isOmission = pattern.text.length > pattern.split.key.length;
+    cost += isOmission ? COSTS.omittedLetter : COSTS.otherTypo;
+  }
   if (name.isPartial) {
     cost += COSTS.partialName;
   }

@@ -125,14 +125,18 @@ export async function findNameMatches(
     literalPatterns,
     condition
   );
-  const couldTypoBeBetter = (): boolean =>
-    matches.every(match => match.cost > COSTS.typo + COSTS.omittedWord);
-  const batches = couldTypoBeBetter() ? buildTypoPatternBatches(query) : [];
+  const isConclusive = (match: NameMatch): boolean =>
+    match.streetNumber === query.streetNumber &&
+    match.cost < COSTS.otherStreetWord;
+  const batches = matches.some(isConclusive)
+    ? []
+    : buildTypoPatternBatches(query);
   for (const patterns of batches) {
-    if (couldTypoBeBetter()) {
-      matches.push(
-        ...(await matchPatterns(database, query, patterns, condition))
-      );
+    matches.push(
+      ...(await matchPatterns(database, query, patterns, condition))
+    );
+    if (matches.some(isConclusive)) {
+      break;
     }
   }
   return uniqBy(
