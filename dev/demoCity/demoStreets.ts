@@ -5,6 +5,7 @@ import once from 'lodash-es/once';
 import sortBy from 'lodash-es/sortBy';
 import type { LonLat } from '../../src/domain/geometry/coordinates';
 import { cityRuler } from '../../src/domain/geometry/distance';
+import { sliceLine } from '../../src/domain/routing/sliceLine';
 import { STREET_TABLE } from './streetTable';
 import { parsePath, parseTable } from './textTable';
 
@@ -166,9 +167,7 @@ export function sliceStreet({
   fromMetres,
   toMetres,
 }: StreetSpan): LonLat[] {
-  return fromMetres <= toMetres
-    ? cityRuler.lineSliceAlong(fromMetres, toMetres, street.line)
-    : cityRuler.lineSliceAlong(toMetres, fromMetres, street.line).reverse();
+  return sliceLine(street.line, fromMetres, toMetres);
 }
 
 /** Returns the centre line of a street from one cross street to another. */

@@ -10,6 +10,7 @@ import {
 import type { SourceSegment } from '../citySource';
 import { classifySegment, type SegmentTraits } from './classifySegment';
 import { findMainComponent } from './findMainComponent';
+import { orientCarriageways } from './orientCarriageways';
 
 export interface GraphNode {
   id: number;
@@ -88,9 +89,14 @@ function closeIslands(edges: GraphEdge[]): void {
 export function buildStreetGraph(segments: SourceSegment[]): GraphEdge[] {
   const getNode = createNodeIndex();
   const edges: GraphEdge[] = [];
-  for (const segment of segments) {
+  const arterialNames = new Set(
+    segments
+      .filter(({ streetClass }) => streetClass === 'Arterial')
+      .map(({ streetName }) => streetName)
+  );
+  for (const segment of orientCarriageways(segments)) {
     const { travelDirection } = segment;
-    const traits = classifySegment(segment);
+    const traits = classifySegment(segment, arterialNames);
     const travelLine =
       travelDirection === 'backward'
         ? [...segment.line].reverse()

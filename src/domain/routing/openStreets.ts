@@ -17,7 +17,7 @@ import { getCostPerMetre } from './travelCost';
 export interface OpenEdge {
   fromId: number;
   toId: number;
-  lengthMetres: number;
+  cost: number;
   costPerMetre: number;
   isOneWay: boolean;
   isFreeway: boolean;
@@ -60,11 +60,12 @@ function toOpenEdge(edge: StoredEdge, mode: RoutingMode): OpenEdge | null {
   if ((modeMask & MODE_BITS[mode]) === 0) {
     return null;
   }
+  const costPerMetre = getCostPerMetre(mode, roadClass, speedLimitKmh);
   return {
     fromId,
     toId,
-    lengthMetres,
-    costPerMetre: getCostPerMetre(mode, roadClass, speedLimitKmh),
+    cost: lengthMetres * costPerMetre,
+    costPerMetre,
     isOneWay: isOneWay === 1 && mode !== 'walker',
     isFreeway: roadClass === ROAD_CLASS.freeway,
     polyline,

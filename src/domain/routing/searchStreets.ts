@@ -1,6 +1,6 @@
 // The cheapest route through a set of street tiles, found with ngraph.path.
 
-import createGraph, { type Graph } from 'ngraph.graph';
+import createGraph, { type Graph, type Link } from 'ngraph.graph';
 import { nba } from 'ngraph.path';
 import {
   type Coordinates,
@@ -8,7 +8,8 @@ import {
   toLonLat,
 } from '../geometry/coordinates';
 import { cityRuler } from '../geometry/distance';
-import { decodePolyline } from '../geometry/polyline';
+import { decodePolyline, encodePolyline } from '../geometry/polyline';
+import { sliceLine } from './sliceLine';
 import { groupOpenEdges, type OpenEdge } from './openStreets';
 import { snapToStreets, type StreetSnap } from './snapToStreets';
 import type { RoutingMode, StreetTile } from './streetGraph';
@@ -27,13 +28,9 @@ export interface StreetRoute {
   distanceMetres: number;
 }
 
-/** A directed link. Its line is decoded only if the route uses it. */
-interface Link {
-  cost: number;
-  getLine: () => LonLat[];
-}
-
-type StreetGraph = Graph<LonLat, Link>;
+/** Both links of a two-way street share one; its polyline starts at `fromId`. */
+type LinkData = Pick<OpenEdge, 'fromId' | 'cost' | 'polyline'>;
+type StreetGraph = Graph<LonLat, LinkData>;
 
 const ORIGIN_ID = -1;
 const DESTINATION_ID = -2;
@@ -45,93 +42,70 @@ function addLink(
   graph: StreetGraph,
   fromId: number,
   toId: number,
-  link: Link
+  data: LinkData
 ): void {
   const existing = graph.getLink(fromId, toId);
-  if (!existing || link.cost < existing.data.cost) {
-    graph.addLink(fromId, toId, link);
+  if (!existing || data.cost < existing.data.cost) {
+    graph.addLink(fromId, toId, data);
   }
 }
 
-function addEdge(graph: StreetGraph, edge: OpenEdge): void {
-  const cost = edge.lengthMetres * edge.costPerMetre;
-  addLink(graph, edge.fromId, edge.toId, {
-    cost,
-    getLine: () => decodePolyline(edge.polyline),
-  });
-  if (!edge.isOneWay) {
-    addLink(graph, edge.toId, edge.fromId, {
-      cost,
-      getLine: () => decodePolyline(edge.polyline).reverse(),
-    });
-  }
+/** A node with its distance along one edge and its distance from that edge. */
+interface EdgePoint {
+  nodeId: number;
+  offsetMetres: number;
+  gapMetres: number;
 }
 
-/** A link along `line`, a part of `edge`, plus `gapMetres` off the street. */
-function buildPartialLink(
-  edge: OpenEdge,
-  line: LonLat[],
-  gapMetres: number
-): Link {
-  const cost =
-    cityRuler.lineDistance(line) * edge.costPerMetre +
-    gapMetres * OFF_STREET_COST_PER_METRE;
-  return { cost, getLine: () => line };
-}
-
-/** Splits the snapped edge's line at the snapped position. */
-function splitAtSnap({ edgeLine, position }: StreetSnap): {
-  before: LonLat[];
-  after: LonLat[];
-} {
-  const { index } = cityRuler.pointOnLine(edgeLine, position);
-  return {
-    before: [...edgeLine.slice(0, index + 1), position],
-    after: [position, ...edgeLine.slice(index + 1)],
-  };
-}
-
-function linkOrigin(graph: StreetGraph, snap: StreetSnap): void {
-  const { edge, gapMetres } = snap;
-  const { before, after } = splitAtSnap(snap);
-  addLink(
-    graph,
-    ORIGIN_ID,
-    edge.toId,
-    buildPartialLink(edge, after, gapMetres)
-  );
-  if (!edge.isOneWay) {
-    const link = buildPartialLink(edge, before.reverse(), gapMetres);
-    addLink(graph, ORIGIN_ID, edge.fromId, link);
-  }
-}
-
-function linkDestination(graph: StreetGraph, snap: StreetSnap): void {
-  const { edge, gapMetres } = snap;
-  const { before, after } = splitAtSnap(snap);
-  const forwardLink = buildPartialLink(edge, before, gapMetres);
-  addLink(graph, edge.fromId, DESTINATION_ID, forwardLink);
-  if (!edge.isOneWay) {
-    const link = buildPartialLink(edge, after.reverse(), gapMetres);
-    addLink(graph, edge.toId, DESTINATION_ID, link);
-  }
-}
-
-/** Links an origin and a destination that lie on the same edge. */
-function linkWithinEdge(
+/** Links two points of the snapped edge, unless that is the wrong way. */
+function linkAlongEdge(
   graph: StreetGraph,
-  start: StreetSnap,
-  end: StreetSnap
+  { edge, edgeLine }: StreetSnap,
+  from: EdgePoint,
+  to: EdgePoint
 ): void {
-  const { edge, edgeLine } = start;
-  const isForward =
-    cityRuler.lineDistance(splitAtSnap(start).before) <=
-    cityRuler.lineDistance(splitAtSnap(end).before);
-  if (isForward || !edge.isOneWay) {
-    const part = cityRuler.lineSlice(start.position, end.position, edgeLine);
-    const line = isForward ? part : part.reverse();
-    const link = buildPartialLink(edge, line, start.gapMetres + end.gapMetres);
-    addLink(graph, ORIGIN_ID, DESTINATION_ID, link);
+  const signedMetres = to.offsetMetres - from.offsetMetres;
+  if (signedMetres < 0 && edge.isOneWay) {
+    return;
+  }
+  const line = sliceLine(edgeLine, from.offsetMetres, to.offsetMetres);
+  addLink(graph, from.nodeId, to.nodeId, {
+    fromId: from.nodeId,
+    cost:
+      Math.abs(signedMetres) * edge.costPerMetre +
+      (from.gapMetres + to.gapMetres) * OFF_STREET_COST_PER_METRE,
+    polyline: encodePolyline(line),
+  });
+}
+
+function toEdgePoint(nodeId: number, snap: StreetSnap): EdgePoint {
+  return { nodeId, offsetMetres: snap.offsetMetres, gapMetres: snap.gapMetres };
+}
+
+function listEdgeEnds({ edge, edgeLine }: StreetSnap): EdgePoint[] {
+  const lengthMetres = cityRuler.lineDistance(edgeLine);
+  return [
+    { nodeId: edge.fromId, offsetMetres: 0, gapMetres: 0 },
+    { nodeId: edge.toId, offsetMetres: lengthMetres, gapMetres: 0 },
+  ];
+}
+
+function linkTripEnds(
+  graph: StreetGraph,
+  originSnaps: StreetSnap[],
+  destinationSnaps: StreetSnap[]
+): void {
+  for (const snap of originSnaps) {
+    const origin = toEdgePoint(ORIGIN_ID, snap);
+    listEdgeEnds(snap).forEach(end => linkAlongEdge(graph, snap, origin, end));
+  }
+  for (const snap of destinationSnaps) {
+    const originsOnEdge = originSnaps
+      .filter(({ edge }) => edge === snap.edge)
+      .map(originSnap => toEdgePoint(ORIGIN_ID, originSnap));
+    for (const start of [...listEdgeEnds(snap), ...originsOnEdge]) {
+      linkAlongEdge(graph, snap, start, toEdgePoint(DESTINATION_ID, snap));
+    }
   }
 }
 
@@ -146,18 +120,23 @@ function buildGraph(tiles: StreetTile[], request: RouteRequest): StreetGraph {
     nodes.forEach(([id, lon, lat]) => graph.addNode(id, [lon, lat]));
   }
   const edgesByCell = groupOpenEdges(tiles, mode, blockedLines);
-  edgesByCell.forEach(edges => edges.forEach(edge => addEdge(graph, edge)));
-
-  const starts = snapToStreets(origin, edgesByCell);
-  starts.forEach(start => linkOrigin(graph, start));
-  for (const end of snapToStreets(destination, edgesByCell)) {
-    linkDestination(graph, end);
-    const start = starts.find(({ edge }) => edge === end.edge);
-    if (start) {
-      linkWithinEdge(graph, start, end);
+  for (const edge of [...edgesByCell.values()].flat()) {
+    addLink(graph, edge.fromId, edge.toId, edge);
+    if (!edge.isOneWay) {
+      addLink(graph, edge.toId, edge.fromId, edge);
     }
   }
+  linkTripEnds(
+    graph,
+    snapToStreets(origin, edgesByCell),
+    snapToStreets(destination, edgesByCell)
+  );
   return graph;
+}
+
+function decodeLink({ fromId, data }: Link<LinkData>): LonLat[] {
+  const line = decodePolyline(data.polyline);
+  return fromId === data.fromId ? line : line.reverse();
 }
 
 function removeRepeatedPositions(line: LonLat[]): LonLat[] {
@@ -185,7 +164,8 @@ export function searchStreets(
   }
   const streetLine = nodes.flatMap((node, index) => {
     const next = nodes[index + 1];
-    return (next && graph.getLink(node.id, next.id)?.data.getLine()) ?? [];
+    const link = next && graph.getLink(node.id, next.id);
+    return link ? decodeLink(link) : [];
   });
   const line = [
     toLonLat(request.origin),

@@ -15,17 +15,24 @@ const CANDIDATE_MARGIN_METRES = 40;
 export interface StreetSnap {
   edge: OpenEdge;
   edgeLine: LonLat[];
-  /** The nearest position on the edge. */
-  position: LonLat;
-  /** From the point to `position`. */
+  /** The distance along `edgeLine` of its position nearest the point. */
+  offsetMetres: number;
+  /** The distance from the point to that position. */
   gapMetres: number;
 }
 
 function snapToEdge(point: LonLat, edge: OpenEdge): StreetSnap {
   const edgeLine = decodePolyline(edge.polyline);
-  const position = cityRuler.pointOnLine(edgeLine, point).point;
-  const gapMetres = cityRuler.distance(point, position);
-  return { edge, edgeLine, position, gapMetres };
+  const { point: nearest, index } = cityRuler.pointOnLine(edgeLine, point);
+  return {
+    edge,
+    edgeLine,
+    offsetMetres: cityRuler.lineDistance([
+      ...edgeLine.slice(0, index + 1),
+      nearest,
+    ]),
+    gapMetres: cityRuler.distance(point, nearest),
+  };
 }
 
 /** Lists the edges nearest `point`, never a freeway; empty beyond 1.5 km. */
