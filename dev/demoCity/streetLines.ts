@@ -27,8 +27,9 @@ export async function listStreetLines(
     cityRuler.bufferBBox([west, south, east, north], MAX_EDGE_METRES / 2)
   );
   const tiles = await readStreetTiles(database, {
-    majorCellIds: cellIds,
-    minorCellIds: detail === 'all' ? cellIds : [],
+    arterial: cellIds,
+    collector: cellIds,
+    local: detail === 'all' ? cellIds : [],
   });
   return tiles
     .flatMap(({ edges }) => edges)

@@ -11,6 +11,8 @@ import {
   ROAD_CLASS,
   type StoredEdge,
   type StoredNode,
+  type Tier,
+  TIERS,
 } from '../../../src/domain/routing/streetGraph';
 import type { SourceSegment } from '../citySource';
 import {
@@ -22,11 +24,11 @@ import { insertRows } from '../insertRows';
 
 const SCHEMA = `
   CREATE TABLE street_tiles (
-    is_major INTEGER NOT NULL,
+    tier TEXT NOT NULL,
     cell_id INTEGER NOT NULL,
     nodes TEXT NOT NULL,
     edges TEXT NOT NULL,
-    PRIMARY KEY (is_major, cell_id)
+    PRIMARY KEY (tier, cell_id)
   )`;
 
 function toStoredNode({ id, position: [lon, lat] }: GraphNode): StoredNode {
@@ -47,6 +49,13 @@ function toStoredEdge(edge: GraphEdge): StoredEdge {
   ];
 }
 
+function getTier({ roadClass }: GraphEdge): Tier {
+  if (roadClass >= ROAD_CLASS.arterial) {
+    return 'arterial';
+  }
+  return roadClass === ROAD_CLASS.collector ? 'collector' : 'local';
+}
+
 function getMidpointCellId({ line }: GraphEdge): number {
   return getCellId(cityRuler.along(line, cityRuler.lineDistance(line) / 2));
 }
@@ -57,15 +66,15 @@ export function writeStreetTiles(
 ): void {
   database.run(SCHEMA);
   const edges = buildStreetGraph(segments);
-  for (const isMajor of [false, true]) {
+  for (const tier of TIERS) {
     const edgesByCell = groupBy(
-      edges.filter(edge => edge.roadClass >= ROAD_CLASS.collector === isMajor),
+      edges.filter(edge => getTier(edge) === tier),
       getMidpointCellId
     );
     const rows = Object.entries(edgesByCell).map(([cellId, cellEdges]) => {
       const nodes = uniq(cellEdges.flatMap(({ from, to }) => [from, to]));
       return [
-        Number(isMajor),
+        tier,
         Number(cellId),
         JSON.stringify(nodes.map(toStoredNode)),
         JSON.stringify(cellEdges.map(toStoredEdge)),

@@ -25,7 +25,7 @@ export interface OpenEdge {
 }
 
 /** Lists the cells whose edges can lie beside `blockedLine`. */
-export function listCellsBesideLine(blockedLine: LonLat[]): number[] {
+function listCellsBesideLine(blockedLine: LonLat[]): number[] {
   return listCellsInBox(
     getBufferedBox(blockedLine, MAX_EDGE_METRES / 2 + MAX_OFFSET_METRES)
   );

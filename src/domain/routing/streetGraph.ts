@@ -21,6 +21,11 @@ export const ROAD_CLASS = {
 
 export type RoadClass = (typeof ROAD_CLASS)[keyof typeof ROAD_CLASS];
 
+/** Each cell has one tile per tier, so a long drive can skip minor streets. */
+export const TIERS = ['arterial', 'collector', 'local'] as const;
+
+export type Tier = (typeof TIERS)[number];
+
 export type StoredNode = [id: number, lon: number, lat: number];
 
 /** A one-way edge is travelled from `fromId` to `toId`, as is its polyline. */
@@ -35,7 +40,7 @@ export type StoredEdge = [
   polyline: string,
 ];
 
-/** The edges whose midpoint is in one grid cell, with their end nodes. */
+/** One tier's edges whose midpoint is in one cell, with their end nodes. */
 export interface StreetTile {
   cellId: number;
   nodes: StoredNode[];

@@ -21,7 +21,7 @@ const CLASS_FACTORS: Record<RoutingMode, Record<RoadClass, number>> = {
     [ROAD_CLASS.path]: 1.1,
     [ROAD_CLASS.local]: 1,
     [ROAD_CLASS.collector]: 1.1,
-    [ROAD_CLASS.arterial]: 1.6,
+    [ROAD_CLASS.arterial]: 1.4,
     [ROAD_CLASS.freeway]: 1,
   },
   walker: {

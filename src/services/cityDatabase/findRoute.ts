@@ -1,6 +1,7 @@
 // The likely route between two points, from the part of the street graph that
 // the trip can use.
 
+import intersection from 'lodash-es/intersection';
 import { toLonLat } from '../../domain/geometry/coordinates';
 import { measureDistance } from '../../domain/geometry/distance';
 import {
@@ -8,7 +9,6 @@ import {
   listCellsInBox,
   listCellsInEllipse,
 } from '../../domain/routing/cellGrid';
-import { listCellsBesideLine } from '../../domain/routing/openStreets';
 import {
   type RouteRequest,
   searchStreets,
@@ -20,8 +20,9 @@ import { readStreetTiles, type TileSelection } from './streetTiles';
 /** Most routes are shorter than this multiple of the straight line, plus the margin. */
 const EXPECTED_DETOUR_RATIO = 1.4;
 const EXPECTED_DETOUR_MARGIN_METRES = 1000;
-/** A driver uses minor streets within this distance of either end. */
-const MINOR_STREET_RADIUS_METRES = 1000;
+/** A driver leaves the arterials only this near either end, or a closure. */
+const LOCAL_RADIUS_METRES = 800;
+const COLLECTOR_RADIUS_METRES = 2000;
 
 /** Selects the tiles for routes of at most `lengthMetres`. */
 function selectTiles(
@@ -30,23 +31,21 @@ function selectTiles(
 ): TileSelection {
   const from = toLonLat(origin);
   const to = toLonLat(destination);
-  const endCellIds = [from, to].flatMap(end =>
-    listCellsInBox(getBufferedBox([end], MINOR_STREET_RADIUS_METRES))
-  );
-  const cellIds = [
-    ...endCellIds,
-    ...listCellsInEllipse(from, to, lengthMetres),
-  ];
+  const cellIds = listCellsInEllipse(from, to, lengthMetres);
   if (mode !== 'driver') {
-    return { majorCellIds: cellIds, minorCellIds: cellIds };
+    return { arterial: cellIds, collector: cellIds, local: cellIds };
   }
-  // The way around a closure may be a minor street.
-  const detourCellIds = blockedLines
-    .flatMap(listCellsBesideLine)
-    .filter(cellId => cellIds.includes(cellId));
+  const listMinorCells = (radiusMetres: number): number[] =>
+    intersection(
+      cellIds,
+      [[from], [to], ...blockedLines].flatMap(line =>
+        listCellsInBox(getBufferedBox(line, radiusMetres))
+      )
+    );
   return {
-    majorCellIds: cellIds,
-    minorCellIds: [...endCellIds, ...detourCellIds],
+    arterial: cellIds,
+    collector: listMinorCells(COLLECTOR_RADIUS_METRES),
+    local: listMinorCells(LOCAL_RADIUS_METRES),
   };
 }
 

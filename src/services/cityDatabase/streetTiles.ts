@@ -1,13 +1,14 @@
-// Reads tiles of the street graph. A cell has up to two: its major streets
-// (collectors and above) and its minor ones.
+// Reads tiles of the street graph.
 
-import type { StreetTile } from '../../domain/routing/streetGraph';
+import {
+  type StreetTile,
+  type Tier,
+  TIERS,
+} from '../../domain/routing/streetGraph';
 import type { SqlReader } from '../storage/sqlDatabase';
 
-export interface TileSelection {
-  majorCellIds: number[];
-  minorCellIds: number[];
-}
+/** The ids of the cells to read in each tier. */
+export type TileSelection = Record<Tier, number[]>;
 
 interface TileRow {
   cell_id: number;
@@ -15,16 +16,20 @@ interface TileRow {
   edges: string;
 }
 
+// The ids are computed integers, and can exceed the limit of 999 parameters.
+function buildFilter(selection: TileSelection): string {
+  const conditions = TIERS.map(
+    tier => `(tier = '${tier}' AND cell_id IN (${selection[tier].join()}))`
+  );
+  return `WHERE ${conditions.join(' OR ')}`;
+}
+
 /** Reads the selected tiles in one query; without `selection`, every tile. */
 export async function readStreetTiles(
   database: SqlReader,
   selection?: TileSelection
 ): Promise<StreetTile[]> {
-  // The ids are computed integers, and can exceed the limit of 999 parameters.
-  const filter = selection
-    ? `WHERE (is_major = 1 AND cell_id IN (${selection.majorCellIds.join()}))
-          OR (is_major = 0 AND cell_id IN (${selection.minorCellIds.join()}))`
-    : '';
+  const filter = selection ? buildFilter(selection) : '';
   const rows = await database.queryRows<TileRow>(
     `SELECT cell_id, nodes, edges FROM street_tiles ${filter}`
   );
