@@ -65,6 +65,9 @@ export function runsAlong(line: LonLat[], otherLine: LonLat[]): boolean {
       overlapMetres += measureSegmentOverlap(segment, otherSegment);
     }
   }
+  if (overlapMetres === 0) {
+    return false;
+  }
   const shorterMetres = Math.min(
     cityRuler.lineDistance(line),
     cityRuler.lineDistance(otherLine)
