@@ -18,7 +18,7 @@ import type { SqlReader } from '../storage/sqlDatabase';
 import { readStreetTiles, type TileSelection } from './streetTiles';
 
 /** Most routes are shorter than this multiple of the straight line, plus the margin. */
-const EXPECTED_DETOUR_RATIO = 1.4;
+const EXPECTED_DETOUR_RATIO = 1.5;
 const EXPECTED_DETOUR_MARGIN_METRES = 1000;
 /** A driver leaves the arterials only this near either end, or a closure. */
 const LOCAL_RADIUS_METRES = 800;
@@ -63,12 +63,19 @@ export async function findRoute(
     measureDistance(request.origin, request.destination) *
       EXPECTED_DETOUR_RATIO +
     EXPECTED_DETOUR_MARGIN_METRES;
-  const route = await searchTiles(selectTiles(request, expectedMetres));
+  const selection = selectTiles(request, expectedMetres);
+  const route = await searchTiles(selection);
   if (!route) {
     return searchTiles();
   }
-  // A route this long may have a better alternative outside the tiles read.
-  return route.distanceMetres > expectedMetres
-    ? searchTiles(selectTiles(request, route.distanceMetres))
-    : route;
+  if (route.distanceMetres <= expectedMetres) {
+    return route;
+  }
+  // A route this long may have a better alternative farther out, or on a
+  // collector between the arterials that were read.
+  const wider = selectTiles(request, route.distanceMetres);
+  return searchTiles({
+    ...wider,
+    collector: [...wider.collector, ...selection.arterial],
+  });
 }
