@@ -1,6 +1,7 @@
 // What one feed declares. Fetching, caching, staleness and failure are written
 // once for all definitions, so a new feed is one file.
 
+import type { SqlReader } from '../storage/sqlDatabase';
 import type { FeedRequest } from './feedTransport';
 import type { ProviderId } from './providers';
 
@@ -19,8 +20,8 @@ export interface FeedDefinition<Item extends FeedRecord, Params = undefined> {
   /** Shown to the user: "Street closures". */
   label: string;
   provider: ProviderId;
-  /** A scoring feed is fetched before the others. */
-  isScoring?: boolean;
+  /** A deferred feed, shown below the fold, waits for the other feeds. */
+  isDeferred?: boolean;
   /** Defaults to `json`. An `html` body reaches `parseBody` as a string. */
   format?: 'json' | 'html';
   /** Defaults to `week`. `none` keeps the records in memory only. */
@@ -31,6 +32,8 @@ export interface FeedDefinition<Item extends FeedRecord, Params = undefined> {
   buildRequests(params: Params, now: number): FeedRequest[];
   /** Throws a FeedError when `body` does not have the contract's shape. */
   parseBody(body: unknown, now: number): ParsedFeed<Item>;
+  /** Completes parsed records from the city database before they are cached. */
+  enrichRecords?(records: Item[], cityDatabase: SqlReader): Promise<Item[]>;
 }
 
 /** A feed's last successful result. */
