@@ -1,4 +1,4 @@
-// English phrases built from counts and lists.
+// Helpers for display text.
 
 /** "1 closure" or "2 closures". */
 export function formatCount(
@@ -21,4 +21,8 @@ export function joinDetails(
   ...parts: (string | null | undefined | false)[]
 ): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function isHttpsUrl(url: string): boolean {
+  return /^https:\/\/\S+$/i.test(url);
 }

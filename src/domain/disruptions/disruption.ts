@@ -54,5 +54,5 @@ export interface RankedDisruption {
   /** Null when the disruption has no geometry. */
   distanceMetres: number | null;
   /** True when first seen in the last 24 hours. */
-  isNew: boolean;
+  isNew?: boolean;
 }

@@ -19,3 +19,8 @@ export function buildPortalRequest(
 export function quoteSoql(text: string): string {
   return `'${text.replaceAll("'", "''")}'`;
 }
+
+/** The City writes "no end date" as 2099-01-01. */
+export function isPlaceholderEnd(end: number): boolean {
+  return end >= Date.UTC(2099, 0, 1);
+}

@@ -1,0 +1,50 @@
+// The distance and timing text of a disruption.
+
+import { formatDistance } from '../geometry/distance';
+import {
+  countDaysFromToday,
+  formatShortDate,
+  formatShortWeekday,
+} from '../time/formatTime';
+import { toCalendarDate, toClockTime } from '../time/winnipegTime';
+import type { Disruption, RankedDisruption } from './disruption';
+
+export function formatLocation({
+  disruption,
+  distanceMetres,
+}: RankedDisruption): string {
+  if (distanceMetres !== null) {
+    return formatDistance(distanceMetres);
+  }
+  return disruption.isCityWide ? 'City-wide' : 'Location not given';
+}
+
+function formatStart(start: number, now: number): string {
+  const date = toCalendarDate(start);
+  const dayCount = countDaysFromToday(date, now);
+  if (dayCount === 0) {
+    return toClockTime(start);
+  }
+  return dayCount < 7 ? formatShortWeekday(date) : formatShortDate(date, now);
+}
+
+function formatEnd(end: number, now: number): string {
+  // An end at midnight belongs to the day before it.
+  const lastDate = toCalendarDate(end - 1);
+  if (countDaysFromToday(lastDate, now) !== 0) {
+    return formatShortDate(lastDate, now);
+  }
+  return toClockTime(end) === '00:00' ? 'midnight' : toClockTime(end);
+}
+
+/** "Starts Wed", "to 15:00", "to Jan 14" or "No end date". */
+export function formatTiming(
+  { startAt, endAt }: Pick<Disruption, 'startAt' | 'endAt'>,
+  now: number
+): string {
+  const start = Date.parse(startAt);
+  if (start > now) {
+    return `Starts ${formatStart(start, now)}`;
+  }
+  return endAt ? `to ${formatEnd(Date.parse(endAt), now)}` : 'No end date';
+}
