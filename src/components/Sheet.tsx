@@ -1,0 +1,84 @@
+// A modal bottom sheet, sized to its content. Mount it to open it; it calls
+// `onClose` when dismissed. Text fields belong on stack screens instead.
+
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeContext, useTheme } from '../context/ThemeContext';
+import { useBackButton } from '../hooks/useBackButton';
+import { radii, spacing } from '../theme/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  useEffect(() => sheetRef.current?.present(), []);
+  useBackButton(true, onClose);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // Otherwise iOS reads the whole sheet as one element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top}
+      backdropComponent={Backdrop}
+      handleComponent={null}
+      backgroundComponent={null}
+      style={[styles.sheet, { backgroundColor: theme.colors.background }]}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView>
+        {/* The content renders in a portal, outside the caller's theme. */}
+        <ThemeContext value={theme}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <AppText variant="section" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </ThemeContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  content: { gap: spacing.md, padding: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1, paddingHorizontal: spacing.xs },
+});

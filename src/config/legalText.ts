@@ -1,0 +1,18 @@
+// The privacy statement and the disclaimer, shown in Onboarding and Settings.
+
+export const PRIVACY_SUMMARY =
+  'No account, no ads and no tracking. Your places and preferences are stored only on this phone.';
+
+export const PRIVACY_DETAILS = [
+  {
+    title: 'Stays on your phone',
+    text: 'Your saved places, commutes and preferences, which are also left out of phone backups. Your location is read only while Pegwise is open and is never stored.',
+  },
+  {
+    title: 'Leaves your phone',
+    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, without saying which house is yours. Map tiles load from Google, and photos from the source that published them.",
+  },
+];
+
+export const DISCLAIMER =
+  'Pegwise is independent and is not endorsed by any government. Information can be late or incomplete, so always follow posted signs and officials on the ground.';

@@ -1,0 +1,19 @@
+// A context whose hook throws outside its provider instead of returning null.
+
+import { type Context, createContext, useContext } from 'react';
+
+export function createRequiredContext<Value>(
+  name: string
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredContext(): Value {
+    const value = useContext(context);
+    if (value === null) {
+      throw new Error(`${name} was read outside its provider`);
+    }
+    return value;
+  }
+
+  return [context, useRequiredContext];
+}

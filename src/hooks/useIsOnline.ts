@@ -1,0 +1,10 @@
+// Whether the device has a network connection.
+
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () =>
+    onlineManager.isOnline()
+  );
+}

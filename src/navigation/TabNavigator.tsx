@@ -1,0 +1,64 @@
+// The five tabs.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Construction from 'lucide-react-native/icons/construction';
+import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import Sun from 'lucide-react-native/icons/sun';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { useTheme } from '../context/ThemeContext';
+import { ClosuresScreen } from '../screens/closures/ClosuresScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { Tabs } from './navigators';
+import { commuteTab } from './routes/commuteRoutes';
+import { mapTab } from './routes/mapRoutes';
+import { collectionTab } from './routes/settingsRoutes';
+import { ScreenBoundary } from './ScreenBoundary';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Today: Sun,
+  Closures: Construction,
+  Map: MapIcon,
+  Commute: Route,
+  Collection: Trash,
+};
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenLayout={({ children }) => (
+        <ScreenBoundary>{children}</ScreenBoundary>
+      )}
+      screenOptions={({ route }) => {
+        const Icon = TAB_ICONS[route.name];
+        return {
+          headerShown: false,
+          tabBarAccessibilityLabel: route.name,
+          tabBarInactiveTintColor: colors.secondaryText,
+          tabBarLabelPosition: 'below-icon',
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+          tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
+          tabBarLabel: ({ color }) => (
+            <AppText variant="tab" style={{ color }}>
+              {route.name}
+            </AppText>
+          ),
+        };
+      }}
+    >
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Closures" component={ClosuresScreen} />
+      {mapTab}
+      {commuteTab}
+      {collectionTab}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,144 @@
+// Closures & Delays: every disruption, nearest first, behind four filters.
+
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import groupBy from 'lodash-es/groupBy';
+import uniq from 'lodash-es/uniq';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Attribution } from '../../components/Attribution';
+import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
+import { FeedStatusNotes } from '../../components/FeedStatusNotes';
+import { NoDisruptions } from '../../components/NoDisruptions';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PositionNotice } from '../../components/PositionNotice';
+import { RefreshButton } from '../../components/RefreshButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useDisruptions } from '../../context/DisruptionsContext';
+import { useNow } from '../../context/NowContext';
+import {
+  CATEGORY_BY_TYPE,
+  type DisruptionCategory,
+} from '../../domain/disruptions/categories';
+import type { RankedDisruption } from '../../domain/disruptions/disruption';
+import { joinDetails } from '../../domain/text';
+import { formatInstant } from '../../domain/time/formatTime';
+import { getOldestFetchTime } from '../../helpers/feedStatus';
+import { useRefresh } from '../../hooks/useRefresh';
+import { spacing } from '../../theme/theme';
+import { buildClosureEntries, type ClosureEntry } from './closureEntries';
+import { ClosureEntryView } from './ClosureEntryView';
+
+type Filter = 'all' | DisruptionCategory;
+
+const FILTERS: Filter[] = ['all', 'roads', 'transit', 'parking'];
+
+const FILTER_TEXT: Record<Filter, { label: string; emptyTitle: string }> = {
+  all: { label: 'All', emptyTitle: 'No disruptions reported' },
+  roads: { label: 'Roads', emptyTitle: 'No closures reported' },
+  transit: { label: 'Transit', emptyTitle: 'No reroutes reported' },
+  parking: { label: 'Parking', emptyTitle: 'No parking ban reported' },
+};
+
+function renderEntry({ item }: { item: ClosureEntry }): ReactElement {
+  return <ClosureEntryView entry={item} />;
+}
+
+export function ClosuresScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const now = useNow();
+  const refresh = useRefresh();
+  const { feedsByCategory, position, ranked } = useDisruptions();
+  const [filter, setFilter] = useState<Filter>('all');
+  const listRef = useRef<FlashListRef<ClosureEntry>>(null);
+  useScrollToTop(listRef);
+
+  const itemsByFilter = useMemo<Partial<Record<Filter, RankedDisruption[]>>>(
+    () => ({
+      all: ranked,
+      ...groupBy(ranked, item => CATEGORY_BY_TYPE[item.disruption.type]),
+    }),
+    [ranked]
+  );
+  const items = itemsByFilter[filter];
+  const entries = useMemo(() => buildClosureEntries(items ?? []), [items]);
+  const feeds =
+    filter === 'all'
+      ? Object.values(feedsByCategory).flat()
+      : feedsByCategory[filter];
+  const updatedAt = getOldestFetchTime(feeds);
+
+  const header = (
+    <View style={styles.header}>
+      <ScreenHeader
+        overline={joinDetails(
+          `Nearest to ${position.name}`,
+          position.isApproximate && 'Approximate',
+          updatedAt !== null && `Updated ${formatInstant(updatedAt, now)}`
+        )}
+        title="Closures & Delays"
+        actions={<RefreshButton refresh={refresh} />}
+      />
+      <ChipGroup<Filter>
+        label="Filter"
+        options={FILTERS.map(value => ({
+          value,
+          // A count of 0 could pass for an answer when the feed has failed.
+          label:
+            `${FILTER_TEXT[value].label} ${itemsByFilter[value]?.length || ''}`.trim(),
+        }))}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+      <OfflineBanner updatedAt={updatedAt} />
+      <PositionNotice />
+      <FeedStatusNotes feeds={feeds} isInline />
+    </View>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.type}
+        renderItem={renderEntry}
+        // The list is reordered by distance, so no row is worth anchoring to.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={refresh.isRefreshing}
+        onRefresh={refresh.refresh}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Card>
+            <NoDisruptions
+              feeds={feeds}
+              title={FILTER_TEXT[filter].emptyTitle}
+              message="Always follow posted signs and officials."
+            />
+          </Card>
+        }
+        ListFooterComponent={
+          <View>
+            {uniq(items?.map(item => item.disruption.source)).map(source => (
+              <Attribution key={source} providerId={source} />
+            ))}
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  header: {
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+});
