@@ -1,0 +1,3 @@
+// The preview's map.
+
+export { BlankMap as PreviewMapRenderer } from '../../src/helpers/BlankMap';
