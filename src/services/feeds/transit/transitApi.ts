@@ -1,6 +1,14 @@
 // Winnipeg Transit's open data API. The feed client adds the key.
 
+import { z } from 'zod';
 import type { FeedRequest } from '../feedTransport';
+import { textSchema } from '../fieldSchemas';
+
+/** Reads "Glenway" from a variant named "Henderson - Pembina to Glenway". */
+export const headsignSchema = z
+  .object({ name: textSchema })
+  .nullish()
+  .transform(variant => variant?.name.replace(/^(?:.*? )??to /i, '') ?? '');
 
 export function buildTransitRequest(
   path: string,
