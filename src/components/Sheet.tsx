@@ -8,7 +8,12 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeContext, useTheme } from '../context/ThemeContext';
@@ -25,16 +30,41 @@ interface Props {
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
   );
+}
+
+/** Decorative: screen readers use the Close button. */
+function GrabHandle(): ReactElement {
+  const backgroundColor = useTheme().tones.neutral.fill;
+  return <View aria-hidden style={[styles.handle, { backgroundColor }]} />;
 }
 
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
-  useEffect(() => sheetRef.current?.present(), []);
   useBackButton(true, onClose);
+
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    sheet?.present();
+    // Unmounting alone leaves a sheet that has not animated yet in its portal.
+    return () => sheet?.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // The exit animation outlives this component, and by its end the caller
+    // may have opened another sheet.
+    if (sheetRef.current) {
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
@@ -45,10 +75,10 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       accessibilityLabel={null}
       topInset={insets.top}
       backdropComponent={Backdrop}
-      handleComponent={null}
+      handleComponent={GrabHandle}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: theme.colors.background }]}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         {/* The content renders in a portal, outside the caller's theme. */}
@@ -78,7 +108,15 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
-  content: { gap: spacing.md, padding: spacing.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+    opacity: 0.5,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,0 +1,59 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { press } from '../../dev/testing/renderApp';
+import { ThemeProvider } from '../context/ThemeContext';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+function SheetOpener() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Layers" onClose={() => setIsOpen(false)}>
+          <Text>Sheet content</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+beforeEach(async () => {
+  render(
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={METRICS}>
+        <ThemeProvider appearance="light">
+          <BottomSheetModalProvider>
+            <SheetOpener />
+          </BottomSheetModalProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+  await press('Open');
+});
+
+test('shows its content when mounted', () => {
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+});
+
+test('the Close button removes the content', async () => {
+  await press('Close');
+  expect(screen.queryByText('Sheet content')).toBeNull();
+});
+
+test('opens again after it was closed', async () => {
+  await press('Close');
+  await press('Open');
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+});
