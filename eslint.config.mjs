@@ -80,6 +80,11 @@ export default typescript.config(
     ['src/services/device/**/*.{ts,tsx}'],
     [...UI_LAYERS, ...STATE_LAYERS]
   ),
+  // The phone's map renderer is a component, and shares the offline map's parts.
+  restrictImports(
+    ['src/services/device/map/*.{ts,tsx}'],
+    ['**/screens/**', '**/navigation/**', '**/context/**']
+  ),
   restrictImports(
     ['src/domain/**/*.ts'],
     [

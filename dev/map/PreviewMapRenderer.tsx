@@ -1,3 +1,47 @@
-// The preview's map.
+// The preview's map: the app's offline map over drawn streets, with wheel zoom.
 
-export { BlankMap as PreviewMapRenderer } from '../../src/helpers/BlankMap';
+import debounce from 'lodash-es/debounce';
+import { type ReactElement, useMemo, type WheelEvent } from 'react';
+import { MapSurface } from '../../src/components/map/MapSurface';
+import { useMapCamera } from '../../src/components/map/useMapCamera';
+import { zoomViewport } from '../../src/domain/map/viewport';
+import type { MapRendererProps } from '../../src/services/appDependencies';
+import { BasemapCanvas } from './BasemapCanvas';
+
+const WHEEL_PIXELS_PER_ZOOM_LEVEL = 240;
+/** A wheel has no end event, so a pause of this length ends the gesture. */
+const WHEEL_IDLE_MS = 120;
+
+export function PreviewMapRenderer(props: MapRendererProps): ReactElement {
+  const camera = useMapCamera(props);
+  const { controls, isMeasured, viewport } = camera;
+  const reportRegionWhenIdle = useMemo(
+    () => debounce(controls.reportRegion, WHEEL_IDLE_MS),
+    [controls]
+  );
+
+  function zoomWithWheel(event: WheelEvent): void {
+    const { left, top } = event.currentTarget.getBoundingClientRect();
+    controls.jumpTo(
+      zoomViewport(
+        controls.getViewport(),
+        -event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL,
+        { x: event.clientX - left, y: event.clientY - top }
+      )
+    );
+    reportRegionWhenIdle();
+  }
+
+  return (
+    <div
+      onWheel={props.isInteractive ? zoomWithWheel : undefined}
+      style={{ display: 'flex', flex: 1, minHeight: 0 }}
+    >
+      <MapSurface
+        map={props}
+        camera={camera}
+        basemap={isMeasured && <BasemapCanvas viewport={viewport} />}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,93 @@
+// Draws the city database's streets and the rivers on a canvas.
+
+import clamp from 'lodash-es/clamp';
+import {
+  type ReactElement,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useDependencies } from '../../src/context/DependenciesContext';
+import type { Viewport } from '../../src/domain/map/viewport';
+import { mapColors } from '../../src/theme/theme';
+import {
+  type Basemap,
+  convertWorldToPath,
+  loadBasemap,
+  PATH_ZOOM,
+  TILE_SIZE,
+} from './basemapTiles';
+
+interface Props {
+  viewport: Viewport;
+}
+
+function drawBasemap(
+  context: CanvasRenderingContext2D,
+  { rivers, tiles }: Basemap,
+  viewport: Viewport
+): void {
+  const { width, height } = viewport;
+  const scale = 2 ** (viewport.zoom - PATH_ZOOM);
+  const centre = convertWorldToPath(viewport.centre);
+  const visibleTiles = tiles.filter(
+    tile =>
+      Math.abs(tile.centre.x - centre.x) < width / 2 / scale + TILE_SIZE &&
+      Math.abs(tile.centre.y - centre.y) < height / 2 / scale + TILE_SIZE
+  );
+
+  function strokePaths(paths: Path2D[], color: string, pixels: number): void {
+    context.strokeStyle = color;
+    context.lineWidth = pixels / scale;
+    paths.forEach(path => context.stroke(path));
+  }
+
+  context.reset();
+  context.scale(devicePixelRatio, devicePixelRatio);
+  context.translate(width / 2, height / 2);
+  context.scale(scale, scale);
+  context.translate(-centre.x, -centre.y);
+  // Round ends are costly, and invisible on thin lines.
+  context.lineCap = scale > 1 ? 'round' : 'butt';
+  context.lineJoin = scale > 1 ? 'round' : 'bevel';
+  strokePaths([rivers], mapColors.water, Math.max(2, 20 * scale));
+  strokePaths(
+    visibleTiles.map(tile => tile.streets),
+    mapColors.street,
+    clamp(1.9 * scale ** 0.75, 0.2, 14)
+  );
+  strokePaths(
+    visibleTiles.map(tile => tile.arterials),
+    mapColors.arterial,
+    clamp(3 * scale ** 0.6, 0.5, 18)
+  );
+}
+
+export function BasemapCanvas({ viewport }: Props): ReactElement {
+  const { cityDatabase } = useDependencies();
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const [basemap, setBasemap] = useState<Basemap | null>(null);
+
+  useEffect(() => {
+    loadBasemap(cityDatabase).then(setBasemap);
+  }, [cityDatabase]);
+
+  useLayoutEffect(() => {
+    const context = canvasRef.current?.getContext('2d');
+    if (context && basemap) {
+      drawBasemap(context, basemap, viewport);
+    }
+  }, [basemap, viewport]);
+
+  const { width, height } = viewport;
+  return (
+    <canvas
+      ref={canvasRef}
+      aria-hidden
+      width={Math.round(width * devicePixelRatio)}
+      height={Math.round(height * devicePixelRatio)}
+      style={{ position: 'absolute', width, height, pointerEvents: 'none' }}
+    />
+  );
+}
