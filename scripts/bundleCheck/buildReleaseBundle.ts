@@ -37,6 +37,7 @@ export function buildReleaseBundle(platform: 'android' | 'ios'): ReleaseBundle {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
   execFileSync(`node_modules/hermes-compiler/hermesc/${hermescPath}`, [
     '-w',
