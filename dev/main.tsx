@@ -7,8 +7,10 @@ import { createPreview } from './preview/createPreview';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { readSettings, writeSetting } from './preview/previewSettings';
 import { scaleText } from './preview/scaleText';
+import { startDemoImageWorker } from './preview/startDemoImageWorker';
 
 async function startPreview(root: Root): Promise<void> {
+  await startDemoImageWorker();
   const settings = readSettings();
   const preview = await createPreview(settings);
   // A profile is loaded once, so that a reload keeps later changes.
