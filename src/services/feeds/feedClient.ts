@@ -2,11 +2,15 @@
 
 import uniqBy from 'lodash-es/uniqBy';
 import { MINUTE_MS } from '../../domain/time/durations';
-import type { AppDependencies } from '../appDependencies';
+import type { Clock } from '../appDependencies';
 import type { FeedDefinition, FeedRecord, ParsedFeed } from './feedDefinition';
 import { FeedError, isRetryable } from './feedError';
-import { type FeedRequest, MAX_RESPONSE_BYTES } from './feedTransport';
-import { type ProviderId, PROVIDERS } from './providers';
+import {
+  type FeedRequest,
+  type FeedTransport,
+  MAX_RESPONSE_BYTES,
+} from './feedTransport';
+import { type ApiKeys, type ProviderId, PROVIDERS } from './providers';
 
 export interface FeedClient {
   fetchFeed<Item extends FeedRecord, Params>(
@@ -14,6 +18,12 @@ export interface FeedClient {
     params: Params,
     signal: AbortSignal
   ): Promise<ParsedFeed<Item>>;
+}
+
+interface FeedClientOptions {
+  apiKeys: ApiKeys;
+  clock: Pick<Clock, 'now'>;
+  feedTransport: FeedTransport;
 }
 
 type FeedIdentity = Pick<FeedDefinition<FeedRecord>, 'id' | 'provider'>;
@@ -45,7 +55,7 @@ export function createFeedClient({
   apiKeys,
   clock,
   feedTransport,
-}: Pick<AppDependencies, 'apiKeys' | 'clock' | 'feedTransport'>): FeedClient {
+}: FeedClientOptions): FeedClient {
   const requestTimesByProvider = new Map<ProviderId, number[]>();
 
   function countRequest(providerId: ProviderId): void {

@@ -99,6 +99,14 @@ const featureSchema = z.object({
   }),
 });
 
+/** The service wraps the same feature in a collection when asked for a list. */
+const bodySchema = z.union([
+  featureSchema,
+  z
+    .object({ features: z.tuple([featureSchema]) })
+    .transform(({ features: [feature] }) => feature),
+]);
+
 function toConditions({
   properties,
 }: z.infer<typeof featureSchema>): WeatherConditions {
@@ -139,7 +147,7 @@ export const conditionsFeed: FeedDefinition<WeatherConditions> = {
     buildWeatherRequest('citypageweather-realtime/items/mb-38'),
   ],
   parseBody(body) {
-    const conditions = toConditions(parseEnvelope(body, featureSchema));
+    const conditions = toConditions(parseEnvelope(body, bodySchema));
     const { hourly, periods, tempC } = conditions;
     if (tempC === null && hourly.length === 0 && periods.length === 0) {
       throw new FeedError(
