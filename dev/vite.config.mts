@@ -3,6 +3,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { LIVE_FEED_PROXIES } from './server/liveFeeds';
 import { servePreviewData } from './server/servePreviewData';
 
 // These select the libraries' own web files; the app has none.
@@ -55,6 +56,6 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
   },
-  server: { host: '127.0.0.1' },
+  server: { host: '127.0.0.1', proxy: LIVE_FEED_PROXIES },
   preview: { host: '127.0.0.1' },
 }));

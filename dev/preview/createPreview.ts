@@ -5,7 +5,6 @@ import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { AppDependencies } from '../../src/services/appDependencies';
 import { getCityDataDate } from '../../src/services/cityDatabase/cityMetadata';
-import { createAxiosTransport } from '../../src/services/feeds/axiosTransport';
 import type { SqlReader } from '../../src/services/storage/sqlDatabase';
 import { createDemoCityDatabase } from '../demoCity/demoCityDatabase';
 import { SCENARIOS } from '../fixtures/fixture';
@@ -14,6 +13,7 @@ import {
   PREVIEW_DATA_PATH,
   type PreviewData,
 } from '../server/previewData';
+import { createLiveTransport } from '../standIns/createLiveTransport';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { buildDemoResident, seedUserData } from '../standIns/seedUserData';
 import { wrapSqlJsDatabase } from '../standIns/sqlJsDatabase';
@@ -111,7 +111,7 @@ export async function createPreview(
     description: `City data: ${cityText}.${captureText}`,
     dependencies: {
       ...standIns,
-      ...(isLive && { apiKeys, feedTransport: createAxiosTransport() }),
+      ...(isLive && { apiKeys, feedTransport: createLiveTransport() }),
       ...(settings.keys === 'missing' && { apiKeys: {} }),
       confirmationDialog: browserConfirmationDialog,
       linkOpener: browserLinkOpener,
