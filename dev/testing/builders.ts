@@ -3,7 +3,13 @@
 import type { Disruption } from '../../src/domain/disruptions/disruption';
 import { type LonLat, toLonLat } from '../../src/domain/geometry/coordinates';
 import { cityRuler } from '../../src/domain/geometry/distance';
+import {
+  BAN_DESCRIPTIONS,
+  type BanKind,
+  type ParkingBan,
+} from '../../src/domain/parking/parkingBan';
 import type { Place } from '../../src/domain/places/place';
+import type { WeatherAlert } from '../../src/domain/weather/weatherAlert';
 import { WEST_BROADWAY } from '../standIns/FakeLocationProvider';
 
 /** Returns an east-west line `metres` north of the test device's position. */
@@ -43,6 +49,36 @@ export function buildPlace(overrides: Partial<Place> = {}): Place {
     address: '200 Langside St',
     civicAddress: { civicNumber: '200', streetName: 'LANGSIDE ST' },
     createdAt: '2026-12-01T12:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function buildBan(
+  banKind: BanKind,
+  overrides: Partial<ParkingBan> = {}
+): ParkingBan {
+  return {
+    ...buildDisruption({ type: 'parking_ban', geometry: null }),
+    ...BAN_DESCRIPTIONS[banKind],
+    banId: banKind,
+    banKind,
+    ...overrides,
+  };
+}
+
+export function buildAlert(
+  overrides: Partial<WeatherAlert> = {}
+): WeatherAlert {
+  return {
+    id: 'alert',
+    title: 'Snowfall warning',
+    heading: 'Yellow Warning - Snowfall',
+    level: 'warning',
+    color: 'yellow',
+    text: '',
+    expiresAt: null,
+    hazardStartAt: null,
+    hazardEndAt: null,
     ...overrides,
   };
 }

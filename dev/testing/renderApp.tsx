@@ -16,6 +16,8 @@ const METRICS = {
 
 /** Each round lets one dependent step finish: a query, a request, a render. */
 const FLUSH_ROUND_COUNT = 8;
+/** The rounds together outlast the tab navigator's 32 ms transition timer. */
+const FLUSH_ROUND_MS = 5;
 
 /** Runs `action`, then lets the queries and requests that it starts finish. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
@@ -23,7 +25,9 @@ export async function flushUpdates(action?: () => unknown): Promise<void> {
     await action?.();
   });
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
-    await act(() => new Promise(resolve => setTimeout(resolve)));
+    await act(
+      () => new Promise(resolve => setTimeout(resolve, FLUSH_ROUND_MS))
+    );
   }
 }
 

@@ -17,7 +17,7 @@ export function ScreenHeader({
   actions,
 }: Props): ReactElement {
   return (
-    <View>
+    <View style={styles.header}>
       <AppText variant="secondary" tone="muted">
         {overline}
       </AppText>
@@ -32,6 +32,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
   titleLine: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',

@@ -1,12 +1,18 @@
 // The distance and timing text of a disruption.
 
 import { formatDistance } from '../geometry/distance';
+import { MINUTE_MS } from '../time/durations';
 import {
   countDaysFromToday,
+  formatDateTime,
   formatShortDate,
   formatShortWeekday,
 } from '../time/formatTime';
-import { toCalendarDate, toClockTime } from '../time/winnipegTime';
+import {
+  type IsoInstant,
+  toCalendarDate,
+  toClockTime,
+} from '../time/winnipegTime';
 import type { Disruption, RankedDisruption } from './disruption';
 
 export function formatLocation({
@@ -35,6 +41,17 @@ function formatEnd(end: number, now: number): string {
     return formatShortDate(lastDate, now);
   }
   return toClockTime(end) === '00:00' ? 'midnight' : toClockTime(end);
+}
+
+/** The end in full. Midnight reads as the end of the day before it. */
+export function formatFullEnd(endAt: IsoInstant | null, now: number): string {
+  if (!endAt) {
+    return 'No end date';
+  }
+  const end = Date.parse(endAt);
+  return toClockTime(end) === '00:00'
+    ? formatDateTime(end - MINUTE_MS, now)
+    : formatDateTime(end, now);
 }
 
 /** "Starts Wed", "to 15:00", "to Jan 14" or "No end date". */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { formatDistance, measureDistanceToGeometry } from './distance';
 
 const position = { lat: 49.8977, lon: -97.14 };
@@ -31,4 +32,26 @@ test.each([
   [14_400, '14 km'],
 ])('%d metres reads "%s"', (metres, expected) => {
   expect(formatDistance(metres)).toBe(expected);
+});
+
+test('no vertex of any line is nearer than the line itself', () => {
+  const positions = fc.tuple(
+    fc.double({ min: -97.35, max: -96.95, noNaN: true }),
+    fc.double({ min: 49.71, max: 49.99, noNaN: true })
+  );
+  fc.assert(
+    fc.property(fc.array(positions, { minLength: 1 }), coordinates => {
+      const vertexDistance = measureDistanceToGeometry(position, {
+        type: 'MultiPoint',
+        coordinates,
+      });
+      const lineDistance = measureDistanceToGeometry(position, {
+        type: 'LineString',
+        coordinates,
+      });
+      // The nearest point is chosen on a plane, which errs by under 0.5%.
+      expect(lineDistance).toBeLessThanOrEqual(vertexDistance * 1.005);
+    }),
+    { seed: 204 }
+  );
 });

@@ -64,7 +64,10 @@ export function describeBanReason(
     return `Winter route parking ban, ${ban.dailyHours}`;
   }
   if (ban.banKind === 'residential' && shift && !hasEnded(shift, now)) {
-    return `Zone ${zone} parking ban, ${formatShiftHours(shift, now)}`;
+    const hours = isInEffect(shift, now)
+      ? formatShiftHours(shift, now)
+      : formatNearTime(shift.startAt, now);
+    return `Zone ${zone} parking ban, ${hours}`;
   }
   return `${ban.title} ${formatBanPeriod(ban, now)}`;
 }

@@ -23,7 +23,10 @@ import {
   CATEGORY_BY_TYPE,
   TYPE_LABELS,
 } from '../../domain/disruptions/categories';
-import { formatLocation } from '../../domain/disruptions/formatDisruption';
+import {
+  formatFullEnd,
+  formatLocation,
+} from '../../domain/disruptions/formatDisruption';
 import { joinDetails } from '../../domain/text';
 import { formatDateTime, formatInstant } from '../../domain/time/formatTime';
 import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
@@ -86,18 +89,18 @@ export function DisruptionDetailScreen({
       </View>
 
       <DisruptionMap disruption={disruption} />
+      {disruption.description !== '' && (
+        <Card isPadded>
+          <AppText selectable>{disruption.description}</AppText>
+        </Card>
+      )}
       <Card>
         <RowGroup>
           <ListRow
             title={start > now ? 'Starts' : 'Started'}
             subtitle={joinDetails(formatDateTime(start, now), timeNote)}
           />
-          <ListRow
-            title="Ends"
-            subtitle={
-              endAt ? formatDateTime(Date.parse(endAt), now) : 'No end date'
-            }
-          />
+          <ListRow title="Ends" subtitle={formatFullEnd(endAt, now)} />
           {dailyHours && <ListRow title="Listed hours" subtitle={dailyHours} />}
           <ListRow
             title="Source"
@@ -108,11 +111,6 @@ export function DisruptionDetailScreen({
           />
         </RowGroup>
       </Card>
-      {disruption.description !== '' && (
-        <Card isPadded>
-          <AppText selectable>{disruption.description}</AppText>
-        </Card>
-      )}
       {CATEGORY_BY_TYPE[disruption.type] === 'parking' && (
         <Button
           kind="secondary"

@@ -50,7 +50,6 @@ export function BanSummary({ parking, onPress }: Props): ReactElement {
         }
         title={headline}
         subtitle={joinDetails(detail, zoneText)}
-        hasChevron={Boolean(onPress)}
         onPress={onPress}
       />
       {isResidential && homeZone.shift && (
