@@ -2,7 +2,7 @@
 
 import type { Place } from '../../domain/places/place';
 import { buildPreferenceStatements } from './preferencesRepository';
-import type { SqlDatabase, SqlReader } from './sqlDatabase';
+import type { SqlDatabase, SqlReader, SqlStatement } from './sqlDatabase';
 
 interface PlaceRow extends Omit<Place, 'civicAddress'> {
   civicNumber: string | null;
@@ -22,13 +22,31 @@ export async function listPlaces(database: SqlReader): Promise<Place[]> {
   }));
 }
 
-/** Inserts or replaces `place`, and makes it home in the same transaction. */
+function buildUnsetHomeStatement(placeId: string): SqlStatement {
+  return {
+    sql: "DELETE FROM preferences WHERE name = 'homePlaceId' AND value_json = ?",
+    parameters: [JSON.stringify(placeId)],
+  };
+}
+
+/**
+ * Inserts or replaces `place` in one transaction. `isHome` sets or unsets it as
+ * home; when omitted, the home is unchanged. Moving a place clears the stored
+ * lines of its commutes, which would otherwise end at the old position.
+ */
 export function savePlace(
   database: SqlDatabase,
   place: Place,
-  { isHome = false } = {}
+  { isHome }: { isHome?: boolean } = {}
 ): Promise<void> {
   return database.executeBatch([
+    {
+      sql: `UPDATE commutes SET route_json = NULL WHERE EXISTS (
+        SELECT 1 FROM places
+        WHERE places.id = ? AND places.id IN (origin_place_id, dest_place_id)
+          AND (lat <> ? OR lon <> ?))`,
+      parameters: [place.id, place.lat, place.lon],
+    },
     {
       sql: `INSERT OR REPLACE INTO places
         (id, label, lat, lon, address, civic_number, street_name, created_at)
@@ -45,6 +63,7 @@ export function savePlace(
       ],
     },
     ...buildPreferenceStatements(isHome ? { homePlaceId: place.id } : {}),
+    ...(isHome === false ? [buildUnsetHomeStatement(place.id)] : []),
   ]);
 }
 
@@ -58,10 +77,7 @@ export function deletePlace(
       sql: 'DELETE FROM commutes WHERE origin_place_id = ? OR dest_place_id = ?',
       parameters: [placeId, placeId],
     },
-    {
-      sql: "DELETE FROM preferences WHERE name = 'homePlaceId' AND value_json = ?",
-      parameters: [JSON.stringify(placeId)],
-    },
+    buildUnsetHomeStatement(placeId),
     { sql: 'DELETE FROM places WHERE id = ?', parameters: [placeId] },
   ]);
 }

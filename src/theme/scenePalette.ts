@@ -1,0 +1,46 @@
+// The colours of Onboarding's drawn scenes: a winter dawn, and the same at night.
+
+export const dawnPalette = {
+  sky: '#CFE2FC',
+  horizon: '#FFEFDC',
+  sun: '#FFC94D',
+  cloud: '#FFFFFF',
+  distant: '#B7CDF1',
+  middle: '#86ABE8',
+  near: '#4A85E4',
+  ink: '#14336E',
+  /** Thin lines and figures that must stand out against the sky. */
+  line: '#14336E',
+  window: '#E6EFFC',
+  snow: '#FFFFFF',
+  water: '#A5C8F7',
+  road: '#5F7399',
+  pine: '#2E8B73',
+  stone: '#F6E3C3',
+  skin: '#C98B62',
+  paint: '#FFFFFF',
+  cart: '#636366',
+};
+
+export type ScenePalette = typeof dawnPalette;
+
+export const nightPalette: ScenePalette = {
+  sky: '#0D1830',
+  horizon: '#33487F',
+  sun: '#FFE9A8',
+  cloud: '#2A3D6B',
+  distant: '#273A68',
+  middle: '#1F3666',
+  near: '#2B56A8',
+  ink: '#0B1630',
+  line: '#BFD4F7',
+  window: '#FFD978',
+  snow: '#8497C2',
+  water: '#1B3763',
+  road: '#2A3350',
+  pine: '#1F6B5E',
+  stone: '#C9B896',
+  skin: '#C98B62',
+  paint: '#E6EDFA',
+  cart: '#7C7C84',
+};
