@@ -1,7 +1,7 @@
 // The privacy statement and the disclaimer, shown in Onboarding and Settings.
 
 export const PRIVACY_SUMMARY =
-  'No account, no ads and no tracking. Your places and preferences are stored only on this phone.';
+  'No account, no ads and no tracking across apps. Your places and preferences are stored only on this phone.';
 
 export const PRIVACY_DETAILS = [
   {
@@ -10,7 +10,7 @@ export const PRIVACY_DETAILS = [
   },
   {
     title: 'Leaves your phone',
-    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, without saying which house is yours. Map tiles load from Google, and photos from the source that published them.",
+    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, without saying which house is yours. Photos load from the source that published them. The map loads from Google, which sees the area you view and collects its own usage and crash data, with a device identifier.",
   },
 ];
 
