@@ -27,7 +27,6 @@ export function publishDatabase(
   bytes: Uint8Array,
   dataDate: string
 ): CityManifest {
-  // Android copies an asset only if no file of that name exists.
   const hash = createHash('sha256').update(bytes).digest('hex').slice(0, 8);
   const fileName = `city-${dataDate.replaceAll('-', '')}-${hash}.db`;
   const manifest = { fileName, dataDate };

@@ -1,8 +1,12 @@
 // The feed cache: each feed's last successful snapshot, one row per record.
 
+import chunk from 'lodash-es/chunk';
 import { toIsoInstant } from '../../domain/time/winnipegTime';
 import type { FeedRecord, FeedSnapshot } from '../feeds/feedDefinition';
-import type { SqlDatabase, SqlReader } from './sqlDatabase';
+import type { SqlDatabase, SqlReader, SqlStatement } from './sqlDatabase';
+
+/** Five parameters a row, within SQLite's limit of 999 a statement. */
+const ROWS_PER_INSERT = 190;
 
 export interface CachedFeed {
   feedId: string;
@@ -85,6 +89,28 @@ export async function loadCachedFeeds(
   );
 }
 
+function buildRecordInserts(
+  feedId: string,
+  { firstSeenAtById, records }: FeedSnapshot
+): SqlStatement[] {
+  const rows = records.map((record, index) => {
+    const firstSeenAt = firstSeenAtById[record.id];
+    return [
+      feedId,
+      index,
+      record.id,
+      firstSeenAt ? toIsoInstant(firstSeenAt) : null,
+      JSON.stringify(record),
+    ];
+  });
+  return chunk(rows, ROWS_PER_INSERT).map(batch => ({
+    sql: `INSERT INTO feed_records
+      (feed_id, record_index, record_id, first_seen_at, record_json)
+      VALUES ${batch.map(() => '(?, ?, ?, ?, ?)').join()}`,
+    parameters: batch.flat(),
+  }));
+}
+
 /** Replaces a feed's rows atomically. A null `expiresAt` is never purged. */
 export function saveCachedFeed(
   database: SqlDatabase,
@@ -106,21 +132,7 @@ export function saveCachedFeed(
         snapshot.rejectedCount,
       ],
     },
-    ...snapshot.records.map((record, index) => {
-      const firstSeenAt = snapshot.firstSeenAtById[record.id];
-      return {
-        sql: `INSERT INTO feed_records
-          (feed_id, record_index, record_id, first_seen_at, record_json)
-          VALUES (?, ?, ?, ?, ?)`,
-        parameters: [
-          feedId,
-          index,
-          record.id,
-          firstSeenAt ? toIsoInstant(firstSeenAt) : null,
-          JSON.stringify(record),
-        ],
-      };
-    }),
+    ...buildRecordInserts(feedId, snapshot),
   ]);
 }
 

@@ -12,17 +12,11 @@ import { DAY_MS } from '../../../domain/time/durations';
 import {
   type ClockTime,
   type IsoInstant,
-  toCalendarDate,
   toInstant,
   toIsoInstant,
 } from '../../../domain/time/winnipegTime';
 import type { FeedDefinition } from '../feedDefinition';
-import {
-  idSchema,
-  numericSchema,
-  textSchema,
-  winnipegTimestampSchema,
-} from '../fieldSchemas';
+import { idSchema, numericSchema, textSchema } from '../fieldSchemas';
 import { parseRows } from '../parseRows';
 import { buildPortalRequest, isPlaceholderEnd } from './portal';
 
@@ -56,8 +50,20 @@ function parseTwelveHourTime(text: string): ClockTime {
   return `${String(hour).padStart(2, '0')}:${match[2]}`;
 }
 
-const positionSchema = z.tuple([z.number(), z.number()]);
-const dateSchema = winnipegTimestampSchema.transform(toCalendarDate);
+// A plain loop: a zod tuple for each vertex would double the parsing time.
+function isLine(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.length > 0 &&
+    value.every(
+      position => Number.isFinite(position?.[0]) && Number.isFinite(position[1])
+    )
+  );
+}
+
+const dateSchema = z.iso
+  .datetime({ local: true })
+  .transform(timestamp => timestamp.slice(0, 10));
 const timeSchema = textSchema.transform(parseTwelveHourTime);
 
 const rowSchema = z.object({
@@ -72,11 +78,11 @@ const rowSchema = z.object({
   complete_closure: textSchema,
   organization: textSchema,
   geometry: z
-    .object({ coordinates: z.array(z.array(positionSchema).min(1)).min(1) })
+    .object({ coordinates: z.array(z.custom<LonLat[]>(isLine)).min(1) })
     .nullable()
     .catch(null),
-  latitude: numericSchema.nullable().catch(null),
-  longitude: numericSchema.nullable().catch(null),
+  latitude: numericSchema.nullish().catch(null),
+  longitude: numericSchema.nullish().catch(null),
 });
 
 type ClosureRow = z.infer<typeof rowSchema>;
@@ -99,7 +105,7 @@ function readGeometry(row: ClosureRow): Geometry | null {
   }
   const { latitude, longitude } = row;
   return latitude && longitude
-    ? { type: 'Point', coordinates: [longitude, latitude] as LonLat }
+    ? { type: 'Point', coordinates: [longitude, latitude] }
     : null;
 }
 
