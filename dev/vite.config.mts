@@ -3,8 +3,8 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { LIVE_FEED_PROXIES } from './server/liveFeeds';
-import { servePreviewData } from './server/servePreviewData';
+import { LIVE_FEED_PROXIES } from './server/liveFeeds.mts';
+import { servePreviewData } from './server/servePreviewData.mts';
 
 // These select the libraries' own web files; the app has none.
 const extensions = [

@@ -12,7 +12,7 @@ import {
   CITY_DATABASE_PATH,
   PREVIEW_DATA_PATH,
   type PreviewData,
-} from '../server/previewData';
+} from '../server/previewData.mts';
 import { createLiveTransport } from '../standIns/createLiveTransport';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { buildDemoResident, seedUserData } from '../standIns/seedUserData';

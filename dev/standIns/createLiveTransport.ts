@@ -2,7 +2,7 @@
 
 import { createAxiosTransport } from '../../src/services/feeds/axiosTransport';
 import type { FeedTransport } from '../../src/services/feeds/feedTransport';
-import { toProxyPath } from '../server/liveFeeds';
+import { toProxyPath } from '../server/liveFeeds.mts';
 
 export function createLiveTransport(): FeedTransport {
   const transport = createAxiosTransport();

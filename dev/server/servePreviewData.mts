@@ -4,16 +4,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { type Connect, loadEnv, type Plugin } from 'vite';
 import {
-  getBuiltDatabasePath,
-  OUTPUT_DIRECTORY,
-} from '../../scripts/cityData/outputDirectory';
-import {
   CITY_DATABASE_PATH,
   type FeedCapture,
   PREVIEW_DATA_PATH,
   type PreviewData,
-} from './previewData';
+} from './previewData.mts';
 
+const CITY_DATA_DIRECTORY = 'build/city-data';
+const CITY_MANIFEST_PATH = path.join(CITY_DATA_DIRECTORY, 'manifest.json');
 const CAPTURE_FILE_NAME = 'capture.json';
 
 function readCapture(directory: string): FeedCapture {
@@ -36,9 +34,7 @@ function addRoutes({ middlewares }: { middlewares: Connect.Server }): void {
 
   middlewares.use(PREVIEW_DATA_PATH, (_request, response) => {
     const data: PreviewData = {
-      hasCityDatabase: fs.existsSync(
-        path.join(OUTPUT_DIRECTORY, 'manifest.json')
-      ),
+      hasCityDatabase: fs.existsSync(CITY_MANIFEST_PATH),
       capture,
       apiKeys: {
         transit: env.WINNIPEG_TRANSIT_API_KEY,
@@ -48,7 +44,10 @@ function addRoutes({ middlewares }: { middlewares: Connect.Server }): void {
     response.end(JSON.stringify(data));
   });
   middlewares.use(CITY_DATABASE_PATH, (_request, response) => {
-    fs.createReadStream(getBuiltDatabasePath()).pipe(response);
+    const { fileName } = JSON.parse(
+      fs.readFileSync(CITY_MANIFEST_PATH, 'utf8')
+    );
+    response.end(fs.readFileSync(path.join(CITY_DATA_DIRECTORY, fileName)));
   });
 }
 
