@@ -18,7 +18,8 @@ interface StopSite {
   position: LonLat;
 }
 
-const FIRST_STOP_NUMBER = 10001;
+/** Above the real numbers, so that a replayed advisory matches no demo stop. */
+const FIRST_STOP_NUMBER = 90_001;
 const MIN_STOP_SPACING_METRES = 250;
 const CURB_OFFSET_METRES = 8;
 const TRIPS_PER_PATTERN = 100;

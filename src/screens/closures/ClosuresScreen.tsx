@@ -74,7 +74,7 @@ export function ClosuresScreen(): ReactElement {
     <View style={styles.header}>
       <ScreenHeader
         overline={joinDetails(
-          `Nearest to ${position.name}`,
+          `Near ${position.name}`,
           position.isApproximate && 'Approximate',
           updatedAt !== null && `Updated ${formatInstant(updatedAt, now)}`
         )}

@@ -31,13 +31,12 @@ export function SignalCard({ result, ageText }: Props): ReactElement {
   const lines = listSignalLines(result);
   const subtitle = joinDetails(
     TRAVEL_MODE_LABELS[travelMode],
-    `near ${position.name}`,
-    position.isApproximate && 'Approximate'
+    `near ${position.name}`
   );
   const label = [
     `City Signal: ${formatLevel(result)}`,
     ...lines.map(line => line.text),
-    subtitle,
+    joinDetails(subtitle, position.isApproximate && 'Approximate'),
     ageText,
   ].join('. ');
 
@@ -48,7 +47,11 @@ export function SignalCard({ result, ageText }: Props): ReactElement {
       onPress={() => navigation.navigate('SignalBreakdown')}
       style={[styles.card, { backgroundColor: tint }]}
     >
-      <SignalHeadline result={result} subtitle={subtitle} />
+      <SignalHeadline
+        result={result}
+        subtitle={subtitle}
+        isApproximate={position.isApproximate}
+      />
       <View style={[styles.divider, { backgroundColor: fill }]} />
       {lines.map(({ icon: Icon, points, text: lineText }) => (
         <View key={lineText} style={styles.line}>

@@ -37,7 +37,7 @@ export function SignalGauge({ level, size }: Props): ReactElement {
   const { fill, text } = useTheme().tones[tone];
   const levelIndex = SIGNAL_LEVELS.findIndex(entry => entry.level === level);
   return (
-    <View aria-hidden>
+    <View aria-hidden style={{ width: size }}>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {SEGMENT_PATHS.map((path, index) => (
           <Path

@@ -1,9 +1,11 @@
 // The top of the badge: the level, whom it is for, and the gauge.
 
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { IconLine } from '../../components/IconLine';
 import type { SignalResult } from '../../domain/signal/signalResult';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/theme';
@@ -17,9 +19,14 @@ const FULL_SIZE_MIN_WIDTH = 375;
 interface Props {
   result: SignalResult;
   subtitle: string;
+  isApproximate?: boolean;
 }
 
-export function SignalHeadline({ result, subtitle }: Props): ReactElement {
+export function SignalHeadline({
+  result,
+  subtitle,
+  isApproximate,
+}: Props): ReactElement {
   const isCompact = useIsCompact();
   const isFullSize = useSafeAreaFrame().width >= FULL_SIZE_MIN_WIDTH;
   const { tone } = getLevelStyle(result.level);
@@ -36,6 +43,14 @@ export function SignalHeadline({ result, subtitle }: Props): ReactElement {
           {formatLevel(result)}
         </AppText>
         <AppText variant="secondary">{subtitle}</AppText>
+        {isApproximate && (
+          <IconLine
+            icon={LocateOff}
+            text="Approximate"
+            tone={tone}
+            style={styles.approximate}
+          />
+        )}
       </View>
       <SignalGauge level={result.level} size={isFullSize ? 92 : 76} />
     </View>
@@ -46,4 +61,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stacked: { flexDirection: 'column-reverse', gap: spacing.xs },
   text: { flex: 1 },
+  approximate: { marginTop: spacing.xs },
 });

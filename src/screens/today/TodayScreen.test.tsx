@@ -22,6 +22,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
 
 const getBadge = () => within(screen.getByLabelText(/^City Signal:/));
 
+const getBadgeLabel = () =>
+  screen.getByLabelText(/^City Signal:/).props.accessibilityLabel;
+
 const countRequests = (device, feedId) =>
   device.feedTransport.sentRequests.filter(sent => sent.feedId === feedId)
     .length;
@@ -146,16 +149,14 @@ describe('the reference position', () => {
     });
     device.locationProvider.state = state;
     await launchApp(device);
-    expect(getBadge().getByText(expected)).toBeOnTheScreen();
+    expect(getBadgeLabel()).toContain(`. ${expected}. `);
   });
 
   test('falls back to the city centre outside the city', async () => {
     const device = await createTestDevice();
     device.locationProvider.position = { lat: 49.85, lon: -99.95 };
     await launchApp(device);
-    expect(
-      getBadge().getByText('Driving · near Portage and Main · Approximate')
-    ).toBeOnTheScreen();
+    expect(getBadgeLabel()).toContain('near Portage and Main · Approximate');
   });
 });
 
