@@ -9,6 +9,8 @@ export interface CommuteRoute {
   routeIds: string[];
   /** True when the user kept a way around a closure as their route. */
   isUserChosen: boolean;
+  /** The closures that the line goes around. */
+  avoidedClosureIds?: string[];
 }
 
 export interface Commute {

@@ -1,9 +1,24 @@
 // The screens for commutes.
 
+import { CommuteFormScreen } from '../../screens/commute/CommuteFormScreen';
+import { CommuteScreen } from '../../screens/commute/CommuteScreen';
+import { Stack, Tabs } from '../navigators';
+
 export type CommuteParamList = {
   /** Edits `commuteId`, or adds a commute. */
   CommuteForm: { commuteId: string } | undefined;
 };
 
-export const commuteScreens = <></>;
-export const commuteTab = <></>;
+export const commuteScreens = (
+  <Stack.Screen
+    name="CommuteForm"
+    component={CommuteFormScreen}
+    options={({ route }) => ({
+      title: route.params ? 'Edit commute' : 'New commute',
+    })}
+  />
+);
+
+export const commuteTab = (
+  <Tabs.Screen name="Commute" component={CommuteScreen} />
+);

@@ -1,7 +1,11 @@
 // The commutes table.
 
-import type { Commute } from '../../domain/commutes/commute';
+import type { Commute, CommuteRoute } from '../../domain/commutes/commute';
+import type { TripEnds } from '../../domain/transit/itinerary';
 import type { SqlDatabase, SqlReader } from './sqlDatabase';
+
+const PLACES_AT_POSITION =
+  'SELECT id FROM places WHERE ABS(lat - ?) + ABS(lon - ?) < 0.000001';
 
 interface CommuteRow extends Omit<Commute, 'route'> {
   routeJson: string | null;
@@ -35,6 +39,39 @@ export function saveCommute(
         commute.mode,
         commute.label,
         commute.route && JSON.stringify(commute.route),
+      ],
+    },
+  ]);
+}
+
+/**
+ * Stores `route` only if the row still matches `commute` and its places are
+ * still at `ends`, so a late line never restores a deleted commute or undoes an edit.
+ */
+export function replaceCommuteRoute(
+  database: SqlDatabase,
+  commute: Commute,
+  { origin, destination }: TripEnds,
+  route: CommuteRoute | null
+): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: `UPDATE commutes SET route_json = ?
+        WHERE id = ? AND origin_place_id = ? AND dest_place_id = ? AND mode = ?
+          AND IFNULL(route_json, 'null') = ?
+          AND origin_place_id IN (${PLACES_AT_POSITION})
+          AND dest_place_id IN (${PLACES_AT_POSITION})`,
+      parameters: [
+        route && JSON.stringify(route),
+        commute.id,
+        commute.originPlaceId,
+        commute.destPlaceId,
+        commute.mode,
+        JSON.stringify(commute.route),
+        origin.lat,
+        origin.lon,
+        destination.lat,
+        destination.lon,
       ],
     },
   ]);

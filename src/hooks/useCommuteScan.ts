@@ -1,0 +1,107 @@
+// Joins a commute's line, the disruptions along it and the way around them.
+
+import sortBy from 'lodash-es/sortBy';
+import { useMemo } from 'react';
+import { useDisruptions } from '../context/DisruptionsContext';
+import { useNow } from '../context/NowContext';
+import type { Commute, CommuteRoute } from '../domain/commutes/commute';
+import {
+  listScanCandidates,
+  type ScanCandidate,
+  scanCommute,
+  type ScanItem,
+} from '../domain/commutes/scanCommute';
+import { assessEvidence, type Evidence } from '../domain/evidence';
+import type { LonLat } from '../domain/geometry/coordinates';
+import { decodePolyline, encodePolyline } from '../domain/geometry/polyline';
+import type { TripEnds } from '../domain/transit/itinerary';
+import { replaceCommuteRoute } from '../services/storage/commuteRepository';
+import { type Detour, useCommuteDetour } from './useCommuteDetour';
+import { type CommuteRouteState, useCommuteRoute } from './useCommuteRoute';
+import { useWriteUserData } from './useUserData';
+
+export interface CommuteScan extends CommuteRouteState {
+  /** Empty without a route. */
+  line: LonLat[];
+  items: ScanItem[];
+  evidence: Evidence;
+  detour: Detour | null;
+  keepDetour(): void;
+  /** Discards the stored line, so that a new one is computed. */
+  resetRoute(): void;
+}
+
+/** Called once for all commutes, so that each disruption is boxed once. */
+export function useScanCandidates(): ScanCandidate[] {
+  const { ranked } = useDisruptions();
+  const now = useNow();
+  // By id, so that moving the reference position does not change a query key.
+  return useMemo(
+    () =>
+      listScanCandidates(
+        sortBy(ranked, item => item.disruption.id),
+        now
+      ),
+    [now, ranked]
+  );
+}
+
+export function useCommuteScan(
+  commute: Commute,
+  { origin, destination }: TripEnds,
+  candidates: ScanCandidate[]
+): CommuteScan {
+  const { mode } = commute;
+  // Renaming a place must not change a query key either.
+  const ends = useMemo(
+    () => ({
+      origin: { lat: origin.lat, lon: origin.lon },
+      destination: { lat: destination.lat, lon: destination.lon },
+    }),
+    [destination.lat, destination.lon, origin.lat, origin.lon]
+  );
+  const writeUserData = useWriteUserData();
+  const evidence = assessEvidence(useDisruptions().feedsByMode[mode], useNow());
+  const { route, reason } = useCommuteRoute(commute, ends, candidates);
+  const line = useMemo(() => decodePolyline(route?.polyline ?? ''), [route]);
+  const items = useMemo(
+    () =>
+      route
+        ? scanCommute({ mode, line, routeIds: route.routeIds }, candidates)
+        : [],
+    [candidates, line, mode, route]
+  );
+  const detour = useCommuteDetour(mode, ends, items, candidates);
+
+  function storeRoute(newRoute: CommuteRoute | null): void {
+    writeUserData(database =>
+      replaceCommuteRoute(database, commute, ends, newRoute)
+    );
+  }
+
+  function keepDetour(): void {
+    if (detour?.line) {
+      storeRoute({
+        polyline: encodePolyline(detour.line),
+        routeIds: [],
+        isUserChosen: true,
+        avoidedClosureIds: [
+          ...(route?.avoidedClosureIds ?? []),
+          ...detour.closures.map(closure => closure.id),
+        ],
+      });
+    }
+  }
+
+  const resetRoute = (): void => storeRoute(null);
+  return {
+    route,
+    reason,
+    line,
+    items,
+    evidence,
+    detour,
+    keepDetour,
+    resetRoute,
+  };
+}
