@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from './src/components/ToastProvider';
+import { CollectionProvider } from './src/context/CollectionContext';
 import { DependenciesContext } from './src/context/DependenciesContext';
 import { DisruptionsProvider } from './src/context/DisruptionsContext';
 import { NowProvider } from './src/context/NowContext';
@@ -16,6 +17,7 @@ import { useSessionLifecycle } from './src/hooks/useSessionLifecycle';
 import { usePreferences } from './src/hooks/useUserData';
 import { buildNavigationTheme } from './src/navigation/navigationTheme';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { useReminderTaps } from './src/navigation/useReminderTaps';
 import { LaunchScreen } from './src/screens/launch/LaunchScreen';
 import { OnboardingScreen } from './src/screens/onboarding/OnboardingScreen';
 import type { AppDependencies } from './src/services/appDependencies';
@@ -26,6 +28,7 @@ interface Props {
 
 function Screens(): ReactElement {
   const theme = useTheme();
+  const reminderTapProps = useReminderTaps();
   const { onboarded } = usePreferences();
   if (!onboarded) {
     return <OnboardingScreen />;
@@ -33,11 +36,16 @@ function Screens(): ReactElement {
   // No feed is requested before the user has seen the privacy statement.
   return (
     <DisruptionsProvider>
-      <NavigationContainer theme={buildNavigationTheme(theme)}>
-        <BottomSheetModalProvider>
-          <RootNavigator />
-        </BottomSheetModalProvider>
-      </NavigationContainer>
+      <CollectionProvider>
+        <NavigationContainer
+          theme={buildNavigationTheme(theme)}
+          {...reminderTapProps}
+        >
+          <BottomSheetModalProvider>
+            <RootNavigator />
+          </BottomSheetModalProvider>
+        </NavigationContainer>
+      </CollectionProvider>
     </DisruptionsProvider>
   );
 }

@@ -20,8 +20,8 @@ export class FakeReminderScheduler implements ReminderScheduler {
   /** The user's answer when the system prompt appears. */
   promptAnswer: PermissionStatus = 'granted';
   delivered: FakeReminder[] = [];
-  /** Emit to simulate a tap on a delivered reminder. */
-  readonly taps = new Emitter();
+  private hasPendingTap = false;
+  private readonly taps = new Emitter();
   private readonly pendingById = new Map<string, FakeReminder>();
   private readonly clock: FakeClock;
 
@@ -54,7 +54,20 @@ export class FakeReminderScheduler implements ReminderScheduler {
   }
 
   subscribeToTaps(listener: () => void): Unsubscribe {
-    return this.taps.subscribe(listener);
+    const reportPendingTap = (): void => {
+      if (this.hasPendingTap) {
+        this.hasPendingTap = false;
+        listener();
+      }
+    };
+    reportPendingTap();
+    return this.taps.subscribe(reportPendingTap);
+  }
+
+  /** Simulates a tap. As on a phone, it is held until the app subscribes. */
+  tapReminder(): void {
+    this.hasPendingTap = true;
+    this.taps.emit();
   }
 
   listPending(): FakeReminder[] {

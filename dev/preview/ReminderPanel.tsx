@@ -41,8 +41,8 @@ export function ReminderPanel({ standIns }: Props): ReactElement {
           {formatDateTime(fireAt, now)}: {text}
         </p>
       ))}
-      {reminderScheduler.delivered.map(({ id, text }) => (
-        <button key={id} onClick={() => reminderScheduler.taps.emit()}>
+      {reminderScheduler.delivered.map(({ fireAt, text }) => (
+        <button key={fireAt} onClick={() => reminderScheduler.tapReminder()}>
           Delivered: {text}
         </button>
       ))}

@@ -1,10 +1,11 @@
 // One feed's name and the time of its last update, or its problem.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
+import { formatCount, joinDetails } from '../domain/text';
 import { formatInstant } from '../domain/time/formatTime';
 import { describeFeedProblem } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
@@ -13,26 +14,46 @@ import { ListRow } from './ListRow';
 
 interface Props {
   feed: FeedState;
+  /** The number of invalid rows that the last update dropped. */
+  rejectedCount?: number;
 }
 
-export function FeedUpdateRow({ feed }: Props): ReactElement {
+export function FeedUpdateRow({
+  feed,
+  rejectedCount = 0,
+}: Props): ReactElement {
   const now = useNow();
   const problem = describeFeedProblem(feed, now);
-  if (problem) {
-    const leading = <IconTile icon={RefreshCwOff} tone="watch" />;
-    return <ListRow leading={leading} title={feed.label} subtitle={problem} />;
+  const update =
+    feed.fetchedAt !== null && `Updated ${formatInstant(feed.fetchedAt, now)}`;
+  const statusText = problem ?? update;
+
+  if (!statusText) {
+    return (
+      <ListRow
+        leading={<IconTile icon={CircleDashed} />}
+        title={feed.label}
+        subtitle={
+          feed.status === 'disabled' ? 'Loads when you need it' : 'Checking…'
+        }
+      />
+    );
   }
-  return feed.fetchedAt === null ? (
+  return (
     <ListRow
-      leading={<IconTile icon={RefreshCw} />}
+      leading={
+        problem ? (
+          <IconTile icon={RefreshCwOff} tone="watch" />
+        ) : (
+          <IconTile icon={CircleCheck} tone="clear" />
+        )
+      }
       title={feed.label}
-      subtitle="Checking…"
-    />
-  ) : (
-    <ListRow
-      leading={<IconTile icon={CircleCheck} tone="clear" />}
-      title={feed.label}
-      subtitle={`Updated ${formatInstant(feed.fetchedAt, now)}`}
+      subtitle={joinDetails(
+        statusText,
+        rejectedCount > 0 &&
+          `${formatCount(rejectedCount, 'unreadable item')} skipped`
+      )}
     />
   );
 }

@@ -30,6 +30,7 @@ export function SwitchRow({
           aria-label={rowProps.title}
           value={isOn}
           disabled={isDisabled}
+          aria-disabled={isDisabled}
           onValueChange={onChange}
           thumbColor={WHITE}
           trackColor={{ true: tones.clear.fill, false: tones.neutral.fill }}

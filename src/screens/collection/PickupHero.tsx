@@ -1,0 +1,67 @@
+// The Collection screen's large answer: the countdown and what goes out.
+
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { useNow } from '../../context/NowContext';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  formatStreams,
+  SET_OUT_INSTRUCTION,
+} from '../../domain/collection/describePickup';
+import type { Pickup } from '../../domain/collection/pickups';
+import { formatCountdown, formatLongDate } from '../../domain/time/formatTime';
+import { radii, spacing } from '../../theme/theme';
+import { CartDrawing } from './CartDrawing';
+
+interface Props {
+  pickup: Pickup;
+}
+
+export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
+  const backgroundColor = useTheme().tones.accent.tint;
+  const countdown = formatCountdown(date, useNow());
+  // Two carts fit beside "2 days"; "Tomorrow" or a third needs smaller ones.
+  const isCrowded = streams.length > 2 || countdown === 'Tomorrow';
+  return (
+    <View
+      accessible
+      role="summary"
+      aria-label={`Next pickup: ${countdown}, ${formatLongDate(date)}. ${formatStreams(streams)}. ${SET_OUT_INSTRUCTION}`}
+      style={[styles.hero, { backgroundColor }]}
+    >
+      <View style={styles.text}>
+        <AppText variant="overline" tone="accent">
+          Next pickup
+        </AppText>
+        <AppText variant="hero" tone="accent">
+          {countdown}
+        </AppText>
+        <AppText variant="secondary">{SET_OUT_INSTRUCTION}</AppText>
+      </View>
+      <View style={styles.carts}>
+        {streams.map(stream => (
+          <CartDrawing
+            key={stream}
+            stream={stream}
+            width={isCrowded ? 42 : 56}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+    padding: 20,
+    borderRadius: radii.hero,
+  },
+  text: { gap: 2, maxWidth: '100%' },
+  carts: { flexDirection: 'row', gap: spacing.sm },
+});

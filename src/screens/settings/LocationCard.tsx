@@ -1,0 +1,45 @@
+// The location switch, with the state of the system permission.
+
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { SystemSettingsRow } from '../../components/SystemSettingsRow';
+import {
+  type DevicePosition,
+  useDevicePosition,
+  useEnableLocation,
+} from '../../hooks/useDevicePosition';
+import { useUpdatePreferences } from '../../hooks/useUserData';
+
+const STATUS_TEXTS: Record<DevicePosition['status'], string> = {
+  located: 'Only while Pegwise is open',
+  locating: 'Finding your location…',
+  off: 'Distances are from your home, or from downtown',
+  denied: 'Location access is off for Pegwise',
+  unavailable: "Couldn't find your location just now",
+  outside_city: "You're outside Winnipeg right now",
+};
+
+export function LocationCard(): ReactElement {
+  const { status } = useDevicePosition();
+  const enableLocation = useEnableLocation();
+  const updatePreferences = useUpdatePreferences();
+  return (
+    <Card>
+      <RowGroup>
+        <SwitchRow
+          title="Use my location"
+          subtitle={STATUS_TEXTS[status]}
+          isOn={status !== 'off' && status !== 'denied'}
+          onChange={isOn =>
+            isOn ? enableLocation() : updatePreferences({ locationOn: false })
+          }
+        />
+        {status === 'denied' && (
+          <SystemSettingsRow purpose="Allow location to see what's near you" />
+        )}
+      </RowGroup>
+    </Card>
+  );
+}
