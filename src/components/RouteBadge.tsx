@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  condensed: { letterSpacing: -0.6 },
+  condensed: { fontSize: 12, letterSpacing: -0.3 },
 });

@@ -1,10 +1,14 @@
 // Transit's part of the briefing.
 
 import { useMemo } from 'react';
+import { useNow } from '../context/NowContext';
 import type { Disruption } from '../domain/disruptions/disruption';
 import { putRoutesFirst } from '../domain/transit/routeTitle';
+import { listTransitNotices } from '../domain/transit/transitBriefing';
 import { advisoriesFeed } from '../services/feeds/transit/advisoriesFeed';
+import { useEmergencyPlan } from './useEmergencyPlan';
 import { type FeedState, useFeed } from './useFeed';
+import { useRouteDelays } from './useRouteDelays';
 import { usePreferences } from './useUserData';
 
 export interface TransitDisruptions {
@@ -16,16 +20,35 @@ export interface TransitDisruptions {
 }
 
 export function useTransitDisruptions(): TransitDisruptions {
+  const now = useNow();
   const { savedRouteIds } = usePreferences();
   const advisories = useFeed(advisoriesFeed);
-  return useMemo(
-    () => ({
-      disruptions: advisories.records.map(advisory =>
+  const { delays, feed: delayFeed, unsampledRouteIds } = useRouteDelays();
+  const { emergencyPlan } = useEmergencyPlan();
+
+  const disruptions = useMemo(
+    () => [
+      ...advisories.records.map(advisory =>
         putRoutesFirst(advisory, savedRouteIds)
       ),
-      feeds: [advisories],
-      notices: [],
+      ...delays,
+    ],
+    [advisories.records, delays, savedRouteIds]
+  );
+  const notices = useMemo(
+    () =>
+      listTransitNotices(
+        { disruptions, emergencyPlan, savedRouteIds, unsampledRouteIds },
+        now
+      ),
+    [disruptions, emergencyPlan, now, savedRouteIds, unsampledRouteIds]
+  );
+  return useMemo(
+    () => ({
+      disruptions,
+      feeds: delayFeed ? [advisories, delayFeed] : [advisories],
+      notices,
     }),
-    [advisories, savedRouteIds]
+    [advisories, delayFeed, disruptions, notices]
   );
 }

@@ -2,6 +2,7 @@
 
 import partition from 'lodash-es/partition';
 import type { Disruption } from '../disruptions/disruption';
+import { formatList } from '../text';
 
 const MAX_LISTED_ROUTE_COUNT = 3;
 const SEPARATOR = ' — ';
@@ -22,6 +23,11 @@ export function buildRouteTitle(
 ): string {
   const routes = routeIds === 'all' ? 'All routes' : formatRoutes(routeIds);
   return `${routes}${SEPARATOR}${cause}`;
+}
+
+/** "route F8" or "routes F8 and BLUE" */
+export function formatRouteList(routeIds: string[]): string {
+  return `${routeIds.length === 1 ? 'route' : 'routes'} ${formatList(routeIds)}`;
 }
 
 export function affectsAnyRoute(

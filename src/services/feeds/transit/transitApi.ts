@@ -2,7 +2,16 @@
 
 import { z } from 'zod';
 import type { FeedRequest } from '../feedTransport';
-import { textSchema } from '../fieldSchemas';
+import { numericSchema, textSchema } from '../fieldSchemas';
+
+export const centreSchema = z
+  .object({
+    geographic: z.object({ latitude: numericSchema, longitude: numericSchema }),
+  })
+  .transform(({ geographic }) => ({
+    lat: geographic.latitude,
+    lon: geographic.longitude,
+  }));
 
 /** Reads "Glenway" from a variant named "Henderson - Pembina to Glenway". */
 export const headsignSchema = z

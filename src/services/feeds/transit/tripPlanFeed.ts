@@ -21,7 +21,11 @@ import {
   winnipegTimestampSchema,
 } from '../fieldSchemas';
 import { parseEnvelope, parseRows } from '../parseRows';
-import { buildTransitRequest, headsignSchema } from './transitApi';
+import {
+  buildTransitRequest,
+  centreSchema,
+  headsignSchema,
+} from './transitApi';
 
 export interface TripPlanParams extends TripEnds {
   /** Epoch milliseconds, or null to leave now. */
@@ -30,25 +34,17 @@ export interface TripPlanParams extends TripEnds {
 
 const MAX_ITINERARY_COUNT = 3;
 
-const centreSchema = z.object({
-  geographic: z.object({ latitude: numericSchema, longitude: numericSchema }),
-});
-
-function toPoint({ geographic }: z.infer<typeof centreSchema>): TripPoint {
-  return { lat: geographic.latitude, lon: geographic.longitude };
-}
+const siteSchema = z
+  .object({ centre: centreSchema })
+  .transform((site): TripPoint => site.centre);
 
 const stopSchema = z
   .object({ key: idSchema, name: textSchema, centre: centreSchema })
   .transform((stop): TripPoint => ({
-    ...toPoint(stop.centre),
+    ...stop.centre,
     stopId: stop.key,
     stopName: stop.name,
   }));
-
-const siteSchema = z
-  .object({ centre: centreSchema })
-  .transform(site => toPoint(site.centre));
 
 const locationSchema = z
   .object({

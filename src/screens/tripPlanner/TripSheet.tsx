@@ -1,0 +1,106 @@
+// The planner's sheet. It stays open, and expands up to the floating card.
+
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { useTheme } from '../../context/ThemeContext';
+import { radii, spacing } from '../../theme/theme';
+import { EmergencyPlanNotice } from '../transit/EmergencyPlanNotice';
+
+interface Props {
+  /** The height before the sheet is expanded. */
+  height: number;
+  topInset: number;
+  /** Shown beside the title. */
+  control: ReactElement;
+  children: ReactNode;
+}
+
+export function TripSheet({
+  height,
+  topInset,
+  control,
+  children,
+}: Props): ReactElement {
+  const { colors, tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(() => [height, '100%'], [height]);
+  const Chevron = isExpanded ? ChevronDown : ChevronUp;
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      // Otherwise iOS reads the whole sheet as one element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      snapPoints={snapPoints}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      handleComponent={null}
+      backgroundComponent={null}
+      style={[styles.sheet, { backgroundColor: colors.card }]}
+      onChange={index => setIsExpanded(index === 1)}
+    >
+      <View style={[styles.grabber, { backgroundColor: tones.neutral.fill }]} />
+      <View style={styles.header}>
+        <Touchable
+          aria-label={isExpanded ? 'Show the map' : 'Expand the trip options'}
+          onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
+          style={styles.title}
+        >
+          <AppText variant="section">By transit</AppText>
+          <Chevron size={18} color={colors.secondaryText} />
+        </Touchable>
+        {control}
+      </View>
+      <BottomSheetScrollView>
+        <View
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <EmergencyPlanNotice />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  grabber: {
+    alignSelf: 'center',
+    width: 44,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    opacity: 0.5,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
