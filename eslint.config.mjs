@@ -83,7 +83,7 @@ export default typescript.config(
   // The phone's map renderer is a component, and shares the offline map's parts.
   restrictImports(
     ['src/services/device/map/*.{ts,tsx}'],
-    ['**/screens/**', '**/navigation/**', '**/context/**']
+    ['**/screens/**', '**/navigation/**', ...STATE_LAYERS]
   ),
   restrictImports(
     ['src/domain/**/*.ts'],

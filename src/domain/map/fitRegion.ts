@@ -6,20 +6,35 @@ import type { MapRegion } from './mapScene';
 const MARGIN_FACTOR = 1.5;
 const MIN_SPAN_DEGREES = 0.006;
 
-export const CITY_REGION: MapRegion = {
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+const CITY_REGION: MapRegion = {
   ...CITY_CENTRE,
   latDelta: 0.25,
   lonDelta: 0.35,
 };
 
+export function getBounds(positions: LonLat[]): Bounds {
+  const lons = positions.map(([lon]) => lon);
+  const lats = positions.map(([, lat]) => lat);
+  return {
+    west: Math.min(...lons),
+    south: Math.min(...lats),
+    east: Math.max(...lons),
+    north: Math.max(...lats),
+  };
+}
+
 export function fitRegion(positions: LonLat[]): MapRegion {
   if (positions.length === 0) {
     return CITY_REGION;
   }
-  const lons = positions.map(([lon]) => lon);
-  const lats = positions.map(([, lat]) => lat);
-  const [west, east] = [Math.min(...lons), Math.max(...lons)];
-  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const { west, south, east, north } = getBounds(positions);
   return {
     lat: (south + north) / 2,
     lon: (west + east) / 2,

@@ -79,14 +79,25 @@ export function unprojectFromPixel(
   return unprojectFromWorld(convertPixelToWorld(viewport, pixel));
 }
 
-/** A negative `margin` requires `pixel` to be that far inside the edges. */
-export function containsPixel(size: Size, pixel: Point, margin = 0): boolean {
+export function containsPixel(
+  size: Size,
+  pixel: Point,
+  margin: number
+): boolean {
   return (
     pixel.x >= -margin &&
     pixel.x <= size.width + margin &&
     pixel.y >= -margin &&
     pixel.y <= size.height + margin
   );
+}
+
+export function buildViewport(
+  position: Coordinates,
+  zoom: number,
+  { width, height }: Size
+): Viewport {
+  return { centre: projectToWorld(position), zoom, width, height };
 }
 
 /** Returns the viewport of `size` with the highest zoom that shows `region`. */

@@ -3,10 +3,10 @@
 import type { ComponentType } from 'react';
 import { OfflineMap } from '../../../components/map/OfflineMap';
 import type { MapRendererProps } from '../../appDependencies';
+import { GoogleMapWithFallback } from './GoogleMapWithFallback';
 
 export function createMapRenderer(
   googleMapsApiKey: string | undefined
 ): ComponentType<MapRendererProps> {
-  void googleMapsApiKey;
-  return OfflineMap;
+  return googleMapsApiKey?.trim() ? GoogleMapWithFallback : OfflineMap;
 }

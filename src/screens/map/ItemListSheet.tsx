@@ -1,0 +1,91 @@
+// Map items as a list, nearest first: those in view, or those of one cluster.
+
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import sortBy from 'lodash-es/sortBy';
+import uniq from 'lodash-es/uniq';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Attribution } from '../../components/Attribution';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { FeedStatusNotes } from '../../components/FeedStatusNotes';
+import { RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import { useDisruptions } from '../../context/DisruptionsContext';
+import type { Coordinates } from '../../domain/geometry/coordinates';
+import { measureDistance } from '../../domain/geometry/distance';
+import { getItemSource, type MapItem } from '../../domain/map/mapItem';
+import type { FeedState } from '../../hooks/useFeed';
+import { MapItemRow } from './MapItemRow';
+
+/** The sheet does not recycle rows, and a view can hold hundreds of items. */
+const PAGE_SIZE = 25;
+
+interface Props {
+  title: string;
+  items: MapItem[];
+  feeds: FeedState[];
+  onSelect(item: MapItem): void;
+  onClose(): void;
+}
+
+/** A disruption's row shows the distance to its line, not to its pin. */
+function getRowDistance(item: MapItem, position: Coordinates): number | null {
+  return item.subject.type === 'disruption'
+    ? item.subject.ranked.distanceMetres
+    : measureDistance(position, item);
+}
+
+export function ItemListSheet({
+  title,
+  items,
+  feeds,
+  onSelect,
+  onClose,
+}: Props): ReactElement {
+  const { position } = useDisruptions();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const shownItems = sortBy(items, item =>
+    getRowDistance(item, position)
+  ).slice(0, rowCount);
+  const sources = uniq(shownItems.flatMap(item => getItemSource(item) ?? []));
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <FeedStatusNotes feeds={feeds} isInline />
+      <Card>
+        {items.length === 0 ? (
+          <EmptyState
+            icon={ScanSearch}
+            tone="neutral"
+            title="No pins in this view"
+            message="Zoom out or move the map. Closures & Delays also lists what has no pin, such as parking bans."
+          />
+        ) : (
+          <RowGroup>
+            {shownItems.map(item => (
+              <MapItemRow
+                key={item.id}
+                item={item}
+                onPress={() => onSelect(item)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Card>
+      {items.length > rowCount && (
+        <Button
+          kind="secondary"
+          label={`Show more (${items.length - rowCount} left)`}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+      <View>
+        {sources.map(source => (
+          <Attribution key={source} providerId={source} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
