@@ -51,16 +51,16 @@ function drawBasemap(
   // Round ends are costly, and invisible on thin lines.
   context.lineCap = scale > 1 ? 'round' : 'butt';
   context.lineJoin = scale > 1 ? 'round' : 'bevel';
-  strokePaths([rivers], mapColors.water, Math.max(2, 20 * scale));
+  strokePaths([rivers], mapColors.water, Math.max(3, 20 * scale));
   strokePaths(
     visibleTiles.map(tile => tile.streets),
     mapColors.street,
-    clamp(1.9 * scale ** 0.75, 0.2, 14)
+    clamp(1.9 * scale ** 0.75, 0.35, 14)
   );
   strokePaths(
     visibleTiles.map(tile => tile.arterials),
     mapColors.arterial,
-    clamp(3 * scale ** 0.6, 0.5, 18)
+    clamp(3 * scale ** 0.5, 0.7, 18)
   );
 }
 

@@ -4,6 +4,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../domain/geometry/coordinates';
 import type { MapMarker } from '../../domain/map/mapScene';
+import { getMarkerZIndex, Z_INDEXES } from '../../domain/map/markerOrder';
 import {
   containsPixel,
   projectToPixel,
@@ -16,14 +17,14 @@ import { MARKER_SIZE, MarkerSymbol, UserDot } from './MarkerSymbol';
 interface AnchorProps {
   position: Coordinates;
   viewport: Viewport;
-  isRaised?: boolean;
+  zIndex: number;
   children: ReactNode;
 }
 
 function Anchor({
   position,
   viewport,
-  isRaised,
+  zIndex,
   children,
 }: AnchorProps): ReactElement | null {
   const pixel = projectToPixel(viewport, position);
@@ -31,11 +32,7 @@ function Anchor({
     return null;
   }
   const transform = [{ translateX: pixel.x }, { translateY: pixel.y }];
-  return (
-    <View style={[styles.anchor, isRaised && styles.raised, { transform }]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.anchor, { zIndex, transform }]}>{children}</View>;
 }
 
 interface MarkerContentProps {
@@ -79,7 +76,11 @@ export function MarkerLayer({
   return (
     <>
       {userPosition && (
-        <Anchor position={userPosition} viewport={viewport}>
+        <Anchor
+          position={userPosition}
+          viewport={viewport}
+          zIndex={Z_INDEXES.userDot}
+        >
           <View
             accessible
             role="img"
@@ -95,7 +96,7 @@ export function MarkerLayer({
           key={marker.id}
           position={marker}
           viewport={viewport}
-          isRaised={marker.isSelected}
+          zIndex={getMarkerZIndex(marker)}
         >
           <MarkerContent marker={marker} onPress={onMarkerPress} />
         </Anchor>
@@ -111,6 +112,5 @@ const styles = StyleSheet.create({
     top: -MARKER_SIZE / 2,
     pointerEvents: 'box-none',
   },
-  raised: { zIndex: 1 },
   inert: { pointerEvents: 'none' },
 });

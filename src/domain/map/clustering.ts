@@ -48,39 +48,56 @@ function projectPins<Item extends Pin>(pins: Item[]): ProjectedPin<Item>[] {
     });
 }
 
+/**
+ * Truncates `column` and `row` to 15 bits each, because a Map is fastest with
+ * small integer keys. Distant cells can share a key; the distance test tells
+ * their groups apart.
+ */
+function getCellKey(column: number, row: number): number {
+  return ((row & 0x7fff) << 15) | (column & 0x7fff);
+}
+
 function groupPins<Item extends Pin>(
   projectedPins: ProjectedPin<Item>[],
   zoomLevel: number
 ): PinGroup<Item>[] {
   const radius = CLUSTER_RADIUS_PIXELS / getWorldSize(zoomLevel);
   const cellSize = 2 * radius;
-  const columnCount = Math.ceil(1 / cellSize) + 2;
   const groups: PinGroup<Item>[] = [];
   // A group is listed in the four cells that its radius reaches.
   const groupsByCell = new Map<number, PinGroup<Item>[]>();
-  const getCellId = (x: number, y: number): number =>
-    Math.floor(y / cellSize) * columnCount + Math.floor(x / cellSize);
 
-  for (const { x, y, pin } of projectedPins) {
+  function addToCell(group: PinGroup<Item>, column: number, row: number): void {
+    const cellKey = getCellKey(column, row);
+    const cellGroups = groupsByCell.get(cellKey);
+    if (cellGroups) {
+      cellGroups.push(group);
+    } else {
+      groupsByCell.set(cellKey, [group]);
+    }
+  }
+
+  projectedPins.forEach(({ x, y, pin }) => {
+    const column = x / cellSize;
+    const row = y / cellSize;
     const nearbyGroup = groupsByCell
-      .get(getCellId(x, y))
-      ?.find(group => (group.x - x) ** 2 + (group.y - y) ** 2 < radius ** 2);
+      .get(getCellKey(column, row))
+      ?.find(group => {
+        const deltaX = group.x - x;
+        const deltaY = group.y - y;
+        return deltaX * deltaX + deltaY * deltaY < radius * radius;
+      });
     if (nearbyGroup) {
       nearbyGroup.pins.push(pin);
-      continue;
+      return;
     }
     const group: PinGroup<Item> = { x, y, pins: [pin] };
     groups.push(group);
-    const northWestCellId = getCellId(x - radius, y - radius);
-    for (const offset of [0, 1, columnCount, columnCount + 1]) {
-      const cellGroups = groupsByCell.get(northWestCellId + offset);
-      if (cellGroups) {
-        cellGroups.push(group);
-      } else {
-        groupsByCell.set(northWestCellId + offset, [group]);
-      }
-    }
-  }
+    addToCell(group, column - 0.5, row - 0.5);
+    addToCell(group, column + 0.5, row - 0.5);
+    addToCell(group, column - 0.5, row + 0.5);
+    addToCell(group, column + 0.5, row + 0.5);
+  });
   return groups;
 }
 

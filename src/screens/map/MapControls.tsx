@@ -25,6 +25,7 @@ import {
   spacing,
 } from '../../theme/theme';
 import { MapStatus } from './MapStatus';
+import { StatusBarScrim } from './StatusBarScrim';
 
 interface Props {
   feeds: FeedState[];
@@ -50,6 +51,7 @@ export function MapControls(props: Props): ReactElement {
 
   return (
     <ThemeContext value={darkTheme}>
+      <StatusBarScrim />
       <View style={[styles.top, { top: insets.top + spacing.sm }]}>
         <View style={[styles.column, styles.status]}>
           <MapStatus feeds={feeds} onPress={props.onOpenLayers} />

@@ -3,7 +3,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash-es/uniqBy';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import type { Coordinates } from '../../domain/geometry/coordinates';
@@ -65,7 +65,7 @@ export function MapScreen(): ReactElement {
   const selectedId = panel.type === 'item' ? panel.itemId : null;
   const selectedItem = items.find(item => item.id === selectedId);
   const itemsInView = listItemsInView(items, viewport);
-  const scene = useMapScene(items, selectedItem, viewport);
+  const scene = useMapScene(items, selectedId, viewport);
   const hasBottomPanel = Boolean(selectedItem) || panel.type === 'point_picker';
 
   const closePanel = (): void => setPanel({ type: 'none' });
@@ -120,7 +120,6 @@ export function MapScreen(): ReactElement {
   const listProps = { feeds, onSelect: focusItem, onClose: closePanel };
   return (
     <View onLayout={map.onLayout} style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <MapRenderer
         ref={map.mapRef}
         initialRegion={map.initialRegion}

@@ -17,6 +17,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MarkerSymbol, UserDot } from '../../../components/map/MarkerSymbol';
 import { useMapSize } from '../../../components/map/useMapSize';
 import type { MapMarker, MapRegion } from '../../../domain/map/mapScene';
+import { getMarkerZIndex, Z_INDEXES } from '../../../domain/map/markerOrder';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/map/viewport';
 import { GOOGLE_MAP_STYLE, MAP_LINE_WIDTH } from '../../../theme/mapStyle';
 import { mapColors, MOTION_DURATION_MS } from '../../../theme/theme';
@@ -139,17 +140,17 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
           <GoogleMarker
             position={userPosition}
             label="Your location"
-            zIndex={0}
+            zIndex={Z_INDEXES.userDot}
           >
             <UserDot />
           </GoogleMarker>
         )}
-        {markers.map((marker, index) => (
+        {markers.map(marker => (
           <GoogleMarker
             key={getMarkerKey(marker)}
             position={marker}
             label={marker.label}
-            zIndex={index + 1}
+            zIndex={getMarkerZIndex(marker)}
             onPress={() => props.onMarkerPress?.(marker)}
           >
             <MarkerSymbol

@@ -44,6 +44,7 @@ export function GoogleMarker({
       accessibilityLabel={label}
       zIndex={zIndex}
       tracksViewChanges={isTracking}
+      tappable={onPress !== undefined}
       onPress={onPress}
     >
       <View
