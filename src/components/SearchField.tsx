@@ -2,7 +2,7 @@
 
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { MIN_TARGET_SIZE, radii, spacing, typography } from '../theme/theme';
@@ -18,9 +18,11 @@ interface Props {
 }
 
 export function SearchField({ label, ...inputProps }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? tones.accent.text : colors.card;
   return (
-    <View style={[styles.field, { backgroundColor: colors.card }]}>
+    <View style={[styles.field, { backgroundColor: colors.card, borderColor }]}>
       <Search size={18} color={colors.secondaryText} />
       <TextInput
         {...inputProps}
@@ -29,6 +31,8 @@ export function SearchField({ label, ...inputProps }: Props): ReactElement {
         autoComplete="off"
         enterKeyHint="search"
         placeholderTextColor={colors.secondaryText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {inputProps.value !== '' && (
@@ -50,11 +54,15 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
+    borderWidth: 1.5,
   },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
+    // The field's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: typography.listItem.fontFamily,
     fontSize: typography.listItem.fontSize,
   },

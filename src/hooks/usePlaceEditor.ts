@@ -30,6 +30,7 @@ export function usePlaceEditor(place: Place | null): PlaceEditor {
   return {
     schema: createPlaceSchema({
       isNew: place === null,
+      // Excludes the new place, so that a second save of it is not refused.
       savedPlaceCount: places.filter(({ id }) => id !== newPlaceId).length,
       isWithinCity: point => isWithinCity(cityDatabase, point),
     }),

@@ -2,7 +2,8 @@
 
 export const dawnPalette = {
   sky: '#CFE2FC',
-  horizon: '#FFEFDC',
+  haze: '#EAF0FD',
+  horizon: '#FFE9D0',
   sun: '#FFC94D',
   cloud: '#FFFFFF',
   distant: '#B7CDF1',
@@ -26,12 +27,13 @@ export type ScenePalette = typeof dawnPalette;
 
 export const nightPalette: ScenePalette = {
   sky: '#0D1830',
-  horizon: '#33487F',
+  haze: '#1D2D57',
+  horizon: '#3A4C84',
   sun: '#FFE9A8',
   cloud: '#2A3D6B',
-  distant: '#273A68',
-  middle: '#1F3666',
-  near: '#2B56A8',
+  distant: '#22345F',
+  middle: '#38559A',
+  near: '#3D6FD0',
   ink: '#0B1630',
   line: '#BFD4F7',
   window: '#FFD978',

@@ -71,7 +71,7 @@ export function HomeStep({ onNext, onOpenPage }: StepProps): ReactElement {
         <Notice
           icon={Info}
           tone="watch"
-          text="Collection days need your house number. You can add it now or later."
+          text="Collection days and snow zones go by house number. Add yours now or later."
         />
       )}
     </StepLayout>

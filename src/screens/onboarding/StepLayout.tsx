@@ -1,5 +1,6 @@
 // One Onboarding step: a scene that takes the spare height, a question, its
-// content, and buttons that stay in view.
+// content and its buttons. The buttons scroll with the text, so that on a small
+// screen the disclaimer is passed on the way to them.
 
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
@@ -33,28 +34,26 @@ export function StepLayout({
   }, [title]);
 
   return (
-    <>
-      {/* A bounce would separate the scene from the header's matching sky. */}
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        {scene}
-        <View style={styles.content}>
-          <View style={styles.question}>
-            <AppText variant="title" role="heading">
-              {title}
-            </AppText>
-            <AppText variant="listItem" tone="muted">
-              {message}
-            </AppText>
-          </View>
-          {children}
+    // A bounce would separate the scene from the header's matching sky.
+    <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      {scene}
+      <View style={styles.content}>
+        <View style={styles.question}>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          <AppText variant="listItem" tone="muted">
+            {message}
+          </AppText>
         </View>
-      </ScrollView>
+        {children}
+      </View>
       <View
         style={[styles.buttons, { paddingBottom: insets.bottom + spacing.sm }]}
       >
         {buttons}
       </View>
-    </>
+    </ScrollView>
   );
 }
 

@@ -22,7 +22,7 @@ function describeEffect(home: Place | null, { placeId, isOn }: Props): string {
   if (home && home.id === placeId && !isOn) {
     return 'Without a home, pickup reminders stop';
   }
-  return 'For your collection days and snow zone';
+  return 'For pickup days and snow zone';
 }
 
 export function HomeSwitch(props: Props): ReactElement {

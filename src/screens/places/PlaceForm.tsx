@@ -49,7 +49,11 @@ export function PlaceForm({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { places } = useUserData();
-  const [labelChoices] = useState(place ? [] : listUnusedLabels(places));
+  // Held in state, so that saving does not change the layout as it closes.
+  const [opensAsHome] = useState(defaultValues.isHome);
+  const [labelChoices] = useState(
+    place || opensAsHome ? [] : listUnusedLabels(places)
+  );
   const { schema, saveValues } = usePlaceEditor(place ?? null);
   const confirmDeletePlace = useConfirmDeletePlace();
 
@@ -93,7 +97,7 @@ export function PlaceForm({
   });
   const searchAddress = (): void => navigation.navigate('ChangeAddress');
 
-  // A home that opens unconfirmed asks first; the switch asks below itself.
+  // Shown first when the form opens as a home, and otherwise below the switch.
   const confirmation = isHome.value && !location.value.civicAddress && (
     <AddressConfirmation
       point={location.value}
@@ -101,7 +105,6 @@ export function PlaceForm({
       onSearch={searchAddress}
     />
   );
-  const [opensAsHome] = useState(defaultValues.isHome);
 
   return (
     <KeyboardAwareView>

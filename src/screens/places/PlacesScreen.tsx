@@ -63,7 +63,7 @@ export function PlacesScreen(): ReactElement {
           <ListRow
             leading={<IconTile icon={HousePlus} tone="accent" />}
             title="Set your home"
-            subtitle="For your collection days and snow zone"
+            subtitle="For pickup days and snow zone"
             hasChevron
             onPress={() => navigation.navigate('AddPlace', { isHome: true })}
           />
@@ -90,7 +90,7 @@ export function PlacesScreen(): ReactElement {
             <EmptyState
               icon={Bookmark}
               title={home ? 'No other places yet' : 'No saved places yet'}
-              message="Save work, school or anywhere you go often. You can also press and hold the map."
+              message="Search for work, school or anywhere you go often, or press and hold on the map."
               action={{ label: 'Add a place', onPress: addPlace }}
             />
           </Card>

@@ -60,6 +60,7 @@ export function Scene({ children }: Props): ReactElement {
         <Defs>
           <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={palette.sky} />
+            <Stop offset="0.5" stopColor={palette.haze} />
             <Stop offset="1" stopColor={palette.horizon} />
           </LinearGradient>
         </Defs>
