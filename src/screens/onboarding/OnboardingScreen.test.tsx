@@ -28,9 +28,8 @@ test('acceptance 1: choosing transit and skipping location leads to an approxima
   await press('Transit', 'radio');
   await pressAll('Continue', 'Not now', 'Not now', 'Not now');
 
-  expect(
-    screen.getByText('Transit · near Portage and Main · Approximate')
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Transit · near Portage and Main')).toBeOnTheScreen();
+  expect(screen.getByText('Approximate')).toBeOnTheScreen();
 });
 
 test('the first step shows the privacy statement and the disclaimer', async () => {

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash-es/range';
 import { buildPlace } from '../../../dev/testing/builders';
-import { flushUpdates, press, renderApp } from '../../../dev/testing/renderApp';
+import { createTestDevice } from '../../../dev/testing/createTestDevice';
+import {
+  flushUpdates,
+  launchApp,
+  press,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { spyOnBackButton, typeText } from '../../../dev/testing/userInput';
 import { loadUserData } from '../../services/storage/userData';
 
@@ -122,6 +128,21 @@ describe('the home', () => {
       places: [{ id: 'flat' }],
       preferences: { homePlaceId: 'flat' },
     });
+  });
+
+  test('has its reminders cancelled when it is deleted', async () => {
+    const device = await createTestDevice({
+      places: [buildPlace()],
+      preferences: { homePlaceId: 'home', pickupReminderOn: true },
+    });
+    device.reminderScheduler.permissionStatus = 'granted';
+    await launchApp(device);
+    expect(device.reminderScheduler.listPending()).toHaveLength(4);
+
+    await press('Places');
+    await press(/^Home, /);
+    await press('Delete place');
+    expect(device.reminderScheduler.listPending()).toEqual([]);
   });
 
   test('gains a civic address when the nearest one is confirmed', async () => {
