@@ -1,7 +1,10 @@
 // Manitoba 511's part of the briefing: traffic events near the city.
 
+import { useMemo } from 'react';
 import type { Disruption } from '../domain/disruptions/disruption';
-import type { FeedState } from './useFeed';
+import { isNearCity } from '../domain/highways/trafficEvent';
+import { trafficEventsFeed } from '../services/feeds/province/trafficEventsFeed';
+import { type FeedState, useFeed } from './useFeed';
 
 export interface ProvinceDisruptions {
   disruptions: Disruption[];
@@ -9,8 +12,11 @@ export interface ProvinceDisruptions {
   feeds: FeedState[];
 }
 
-const NONE: ProvinceDisruptions = { disruptions: [], feeds: [] };
-
 export function useProvinceDisruptions(): ProvinceDisruptions {
-  return NONE;
+  const feed = useFeed(trafficEventsFeed);
+  const disruptions = useMemo(
+    () => feed.records.filter(isNearCity),
+    [feed.records]
+  );
+  return useMemo(() => ({ disruptions, feeds: [feed] }), [disruptions, feed]);
 }

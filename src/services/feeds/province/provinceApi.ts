@@ -5,6 +5,7 @@ import type { Geometry, LonLat } from '../../../domain/geometry/coordinates';
 import { decodePolyline } from '../../../domain/geometry/polyline';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/durations';
 import { toIsoInstant } from '../../../domain/time/winnipegTime';
+import { FeedError } from '../feedError';
 import type { FeedRequest } from '../feedTransport';
 import { numericSchema } from '../fieldSchemas';
 
@@ -52,3 +53,19 @@ export const polylineSchema = textListSchema.transform(
       : null;
   }
 );
+
+/**
+ * Any one row may lack a field, but a field that no row has was renamed, and
+ * the result would pass for "nothing to report".
+ */
+export function assertFieldsPresent(rows: unknown, fields: string[]): void {
+  if (!Array.isArray(rows) || rows.length === 0) {
+    return;
+  }
+  const missingField = fields.find(
+    field => !rows.some(row => row?.[field] !== undefined)
+  );
+  if (missingField) {
+    throw new FeedError('malformed', `No row has the field ${missingField}`);
+  }
+}
