@@ -50,7 +50,7 @@ export function LocationStep({ onNext }: StepProps): ReactElement {
       <StepPoint
         icon={Lock}
         title="Only while Pegwise is open"
-        text="Your location is never stored or tracked."
+        text="Your location is never stored."
       />
     </StepLayout>
   );

@@ -43,7 +43,7 @@ test('no feed is requested before Onboarding ends', async () => {
   await openHomeStep();
   await press('Find my address');
   await chooseHome('250 Langside St');
-  expect(device.feedTransport.requests).toEqual([]);
+  expect(device.feedTransport.sentRequests).toEqual([]);
 });
 
 test('allowing location measures Today from the device', async () => {

@@ -11,10 +11,10 @@ interface Props extends PartProps {
 }
 
 export function House({ wallColor, doorColor, ...part }: Props): ReactElement {
-  const { ink, paint, window } = useScenePalette();
+  const { ink, paint, stone, window } = useScenePalette();
   return (
     <G transform={formatTransform(part)}>
-      <Rect x={26} y={-156} width={14} height={36} fill={ink} />
+      <Rect x={26} y={-156} width={14} height={36} fill={stone} />
       <Rect x={23} y={-161} width={20} height={7} rx={3} fill={paint} />
       <Path d="M-56 0v-108L0-160l56 52V0z" fill={wallColor} />
       <Path
