@@ -1,17 +1,21 @@
 // A searchable list of routes; each tap saves or removes one at once.
 
+import { useNavigation } from '@react-navigation/native';
 import xor from 'lodash-es/xor';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAwareView } from '../../components/KeyboardAwareView';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useTheme } from '../../context/ThemeContext';
 import { formatCount } from '../../domain/text';
 import { searchRoutes } from '../../domain/transit/routeSearch';
 import {
@@ -25,6 +29,9 @@ import { RouteChecklist, type RouteOption } from './RouteChecklist';
 
 export function SavedRoutesScreen(): ReactElement {
   usePauseDelaySampling();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const { savedRouteIds } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const { plan } = useSamplingPlan();
@@ -89,11 +96,6 @@ export function SavedRoutesScreen(): ReactElement {
           value={query}
           onChangeText={setQuery}
         />
-        <AppText variant="secondary" tone="muted" style={styles.count}>
-          {savedRouteIds.length === 0
-            ? 'Choose the routes you ride to see their delays and detours.'
-            : `${formatCount(savedRouteIds.length, 'route')} saved`}
-        </AppText>
       </View>
       <Screen>
         {routes && renderRoutes(routes)}
@@ -112,16 +114,38 @@ export function SavedRoutesScreen(): ReactElement {
           />
         )}
       </Screen>
+      <View
+        style={[
+          styles.footer,
+          {
+            backgroundColor: colors.card,
+            paddingBottom: insets.bottom + spacing.sm,
+          },
+        ]}
+      >
+        <AppText variant="label" aria-live="polite" style={styles.count}>
+          {savedRouteIds.length === 0
+            ? 'Tap the routes you ride'
+            : `${formatCount(savedRouteIds.length, 'route')} saved`}
+        </AppText>
+        <Button label="Done" onPress={navigation.goBack} />
+      </View>
     </KeyboardAwareView>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  count: { paddingHorizontal: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  count: { flex: 1 },
 });

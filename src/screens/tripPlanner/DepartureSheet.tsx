@@ -1,15 +1,18 @@
 // Chooses the date and time of departure, in Winnipeg time.
 
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useNow } from '../../context/NowContext';
 import { MINUTE_MS } from '../../domain/time/durations';
-import { formatInstant } from '../../domain/time/formatTime';
+import { formatInstant, formatShortDate } from '../../domain/time/formatTime';
 import {
   toCalendarDate,
   toClockTime,
@@ -39,25 +42,43 @@ export function DepartureSheet({
   const [departAt, setDepartAt] = useState(
     initialDepartAt > now ? initialDepartAt : nextStep
   );
+  const [field, setField] = useState<'time' | 'date'>('time');
   const date = toCalendarDate(departAt);
   const time = toClockTime(departAt);
   const hasPassed = departAt < now;
 
   return (
     <Sheet title="When do you leave?" onClose={onClose}>
-      <DateTimePicker
-        mode="date"
-        label="Departure date"
-        value={date}
-        minimumDate={toCalendarDate(now)}
-        onChange={chosenDate => setDepartAt(toInstant(chosenDate, time))}
+      {/* Two iOS wheels at once would not fit a small phone. */}
+      <SegmentedControl
+        label="Part to change"
+        options={[
+          { value: 'time', label: `Time · ${time}`, icon: Clock },
+          {
+            value: 'date',
+            label: `Day · ${formatShortDate(date, now)}`,
+            icon: Calendar,
+          },
+        ]}
+        selectedValue={field}
+        onSelect={setField}
       />
-      <DateTimePicker
-        mode="time"
-        label="Departure time"
-        value={time}
-        onChange={chosenTime => setDepartAt(toInstant(date, chosenTime))}
-      />
+      {field === 'date' ? (
+        <DateTimePicker
+          mode="date"
+          label="Departure date"
+          value={date}
+          minimumDate={toCalendarDate(now)}
+          onChange={chosenDate => setDepartAt(toInstant(chosenDate, time))}
+        />
+      ) : (
+        <DateTimePicker
+          mode="time"
+          label="Departure time"
+          value={time}
+          onChange={chosenTime => setDepartAt(toInstant(date, chosenTime))}
+        />
+      )}
       {timeNote && (
         <AppText variant="secondary" tone="muted" isCentered>
           {timeNote}

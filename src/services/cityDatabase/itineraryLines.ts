@@ -30,7 +30,8 @@ async function listTermini(
     row => (JSON.parse(row.stops) as PatternStop[]).at(-1)?.id ?? []
   );
   const stops = await findTransitStops(database, stopIds);
-  return stops.map(({ id, lat, lon }) => ({ stopId: id, lat, lon }));
+  // Without its id, a terminus also matches the next route's stop beside it.
+  return stops.map(({ lat, lon }) => ({ lat, lon }));
 }
 
 /**
