@@ -1,10 +1,16 @@
 // Every feed, for the list of data sources and the feed check.
 
 import { closuresFeed } from './city/closuresFeed';
+import { collectionCalendarFeed } from './city/collectionCalendarFeed';
+import { collectionDaysFeed } from './city/collectionDaysFeed';
 import { parkingBansFeed } from './city/parkingBansFeed';
 import { plowShiftsFeed } from './city/plowShiftsFeed';
 import type { FeedDefinition, FeedRecord } from './feedDefinition';
+import { camerasFeed } from './province/camerasFeed';
 import { advisoriesFeed } from './transit/advisoriesFeed';
+import { statusFeed } from './transit/statusFeed';
+import { stopScheduleFeed } from './transit/stopScheduleFeed';
+import { tripPlanFeed } from './transit/tripPlanFeed';
 import { alertsFeed } from './weather/alertsFeed';
 import { aqhiFeed } from './weather/aqhiFeed';
 import { conditionsFeed } from './weather/conditionsFeed';
@@ -13,8 +19,14 @@ export const ALL_FEEDS: FeedDefinition<FeedRecord, unknown>[] = [
   closuresFeed,
   parkingBansFeed,
   plowShiftsFeed,
+  collectionDaysFeed,
+  collectionCalendarFeed,
   advisoriesFeed,
-  conditionsFeed,
+  statusFeed,
+  stopScheduleFeed,
+  tripPlanFeed,
   alertsFeed,
   aqhiFeed,
+  conditionsFeed,
+  camerasFeed,
 ];
