@@ -1,12 +1,18 @@
 // Every feed, for the list of data sources and the feed check.
 
+import { activitiesFeed } from './city/activitiesFeed';
 import { closuresFeed } from './city/closuresFeed';
 import { collectionCalendarFeed } from './city/collectionCalendarFeed';
 import { collectionDaysFeed } from './city/collectionDaysFeed';
 import { parkingBansFeed } from './city/parkingBansFeed';
 import { plowShiftsFeed } from './city/plowShiftsFeed';
+import { policeNewsFeed } from './city/policeNewsFeed';
+import { recreationVenuesFeed } from './city/recreationVenuesFeed';
 import type { FeedDefinition, FeedRecord } from './feedDefinition';
 import { camerasFeed } from './province/camerasFeed';
+import { highwayAdvisoriesFeed } from './province/highwayAdvisoriesFeed';
+import { highwaysFeed } from './province/highwaysFeed';
+import { trafficEventsFeed } from './province/trafficEventsFeed';
 import { advisoriesFeed } from './transit/advisoriesFeed';
 import { statusFeed } from './transit/statusFeed';
 import { stopScheduleFeed } from './transit/stopScheduleFeed';
@@ -21,6 +27,9 @@ export const ALL_FEEDS: FeedDefinition<FeedRecord, unknown>[] = [
   plowShiftsFeed,
   collectionDaysFeed,
   collectionCalendarFeed,
+  activitiesFeed,
+  policeNewsFeed,
+  recreationVenuesFeed,
   advisoriesFeed,
   statusFeed,
   stopScheduleFeed,
@@ -29,4 +38,7 @@ export const ALL_FEEDS: FeedDefinition<FeedRecord, unknown>[] = [
   aqhiFeed,
   conditionsFeed,
   camerasFeed,
+  highwayAdvisoriesFeed,
+  highwaysFeed,
+  trafficEventsFeed,
 ];
