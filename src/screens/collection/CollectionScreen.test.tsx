@@ -120,6 +120,20 @@ describe('pickups', () => {
     expect(device.openedLinks).toEqual(['https://myutility.winnipeg.ca/']);
   });
 
+  test('without a home, it leads to the address search', async () => {
+    await openCollection({ preferences: { homePlaceId: null } });
+    await press('Set your home');
+    expect(screen.getByLabelText(/^Search/)).toBeOnTheScreen();
+  });
+
+  test('a home without a house number gets pickups once one is confirmed', async () => {
+    await openCollection({ places: [buildPlace({ civicAddress: null })] });
+    await press('Choose an address');
+    await press("Yes, that's my address");
+    await press(/^Save/);
+    expect(getHero()).toBeOnTheScreen();
+  });
+
   test('a failed first load can be retried', async () => {
     const device = await openCollection({
       failingFeedIds: COLLECTION_FEED_IDS,
