@@ -123,7 +123,7 @@ describe('pickups', () => {
   test('without a home, it leads to the address search', async () => {
     await openCollection({ preferences: { homePlaceId: null } });
     await press('Set your home');
-    expect(screen.getByLabelText(/^Search/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Home address')).toBeOnTheScreen();
   });
 
   test('a home without a house number gets pickups once one is confirmed', async () => {

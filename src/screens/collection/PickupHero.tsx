@@ -9,7 +9,7 @@ import {
   formatStreams,
   SET_OUT_INSTRUCTION,
 } from '../../domain/collection/describePickup';
-import type { Pickup } from '../../domain/collection/pickups';
+import { type Pickup, STREAMS } from '../../domain/collection/pickups';
 import { formatCountdown, formatLongDate } from '../../domain/time/formatTime';
 import { radii, spacing } from '../../theme/theme';
 import { CartDrawing } from './CartDrawing';
@@ -21,8 +21,10 @@ interface Props {
 export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
   const backgroundColor = useTheme().tones.accent.tint;
   const countdown = formatCountdown(date, useNow());
-  // Two carts fit beside "2 days"; "Tomorrow" or a third needs smaller ones.
-  const isCrowded = streams.length > 2 || countdown === 'Tomorrow';
+  // Two carts fit beside "2 days". A long word or a third container needs
+  // smaller drawings, and both together need smaller text too.
+  const isLongWord = countdown === 'Tomorrow';
+  const hasAllStreams = streams.length === STREAMS.length;
   return (
     <View
       accessible
@@ -34,7 +36,10 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
         <AppText variant="overline" tone="accent">
           Next pickup
         </AppText>
-        <AppText variant="hero" tone="accent">
+        <AppText
+          variant={isLongWord && hasAllStreams ? 'title' : 'hero'}
+          tone="accent"
+        >
           {countdown}
         </AppText>
         <AppText variant="secondary">{SET_OUT_INSTRUCTION}</AppText>
@@ -44,7 +49,7 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
           <CartDrawing
             key={stream}
             stream={stream}
-            width={isCrowded ? 42 : 56}
+            width={isLongWord || hasAllStreams ? 42 : 56}
           />
         ))}
       </View>
