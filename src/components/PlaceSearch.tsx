@@ -65,7 +65,7 @@ export function PlaceSearch({
             <EmptyState
               icon={Search}
               title="Search Winnipeg"
-              message="Type an address, an intersection, a landmark or a bus stop number. What you type stays on your phone."
+              message="Type an address, an intersection, a landmark or a bus stop number. The search runs on your phone."
             />
           ))}
         {search.status === 'matched' && (

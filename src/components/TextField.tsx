@@ -1,6 +1,6 @@
 // A single-line form field with its label above and its error below.
 
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { MIN_TARGET_SIZE, radii, spacing, typography } from '../theme/theme';
@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
 interface Props {
+  /** Lets a form focus the field, which scrolls its error into view. */
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   placeholder?: string;

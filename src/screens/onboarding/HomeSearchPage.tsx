@@ -39,7 +39,7 @@ export function HomeSearchPage({ onClose }: PageProps): ReactElement {
           <EmptyState
             icon={House}
             title="Start with your house number"
-            message="For example, 510 Main St. What you type stays on your phone."
+            message="For example, 510 Main St. The search runs on your phone."
           />
         }
         onSelect={saveHome.run}

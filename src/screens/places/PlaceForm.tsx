@@ -115,6 +115,7 @@ export function PlaceForm({
         {opensAsHome && confirmation}
         <View>
           <TextField
+            ref={label.ref}
             label="Name"
             placeholder="What do you call this place?"
             value={label.value}
