@@ -19,9 +19,9 @@ export interface Corridor {
 
 const CORRIDOR_ROWS: [Highway, Direction, string][] = [
   ['1', 'West', 'Portage'],
-  ['1', 'East', 'Hadashville'],
+  ['1', 'East', 'Richer'],
   ['75', 'South', 'Morris'],
-  ['59', 'North', 'Grand Beach'],
+  ['59', 'North', 'Libau'],
   ['59', 'South', 'St. Malo'],
   ['6', 'North', 'St. Laurent'],
   ['7', 'North', 'Teulon'],

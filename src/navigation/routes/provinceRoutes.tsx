@@ -19,11 +19,7 @@ export type ProvinceParamList = {
 
 export const provinceScreens = (
   <>
-    <Stack.Screen
-      name="Highways"
-      component={HighwaysScreen}
-      options={{ title: 'Highways in & out' }}
-    />
+    <Stack.Screen name="Highways" component={HighwaysScreen} />
     <Stack.Screen name="Highway" component={HighwayScreen} />
     <Stack.Screen name="Camera" component={CameraScreen} />
     <Stack.Screen name="Events" component={EventsScreen} />

@@ -59,7 +59,7 @@ function Headline({
         {status.label}
       </AppText>
       <AppText variant="secondary">
-        {joinDetails(location, formatReportTime(updatedAt, now))}
+        {joinDetails(formatReportTime(updatedAt, now), location)}
       </AppText>
     </View>
   );

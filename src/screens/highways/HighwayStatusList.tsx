@@ -32,7 +32,7 @@ function CorridorRow({
 }: CorridorFinding): ReactElement {
   const navigation = useNavigation();
   const title = formatCorridor(corridor);
-  const detail = joinDetails(location, formatReportTime(updatedAt, useNow()));
+  const detail = joinDetails(formatReportTime(updatedAt, useNow()), location);
   return (
     <Touchable
       aria-label={`Highway ${corridor.highway}, ${title}, ${status.label}, ${detail}`}

@@ -3,7 +3,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Attribution } from '../../components/Attribution';
 import { CollapsedCard } from '../../components/CollapsedCard';
 import { Section } from '../../components/Section';
@@ -40,7 +39,7 @@ export function HighwaysCard(): ReactElement {
       describeFeedProblem(feed, now)
     );
     return (
-      <View>
+      <>
         <CollapsedCard
           icon={Route}
           title={TITLE}
@@ -53,7 +52,7 @@ export function HighwaysCard(): ReactElement {
           onPress={openList}
         />
         {attribution}
-      </View>
+      </>
     );
   }
   return (

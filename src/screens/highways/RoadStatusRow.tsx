@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Pill } from '../../components/Pill';
 import type { RoadStatus } from '../../domain/highways/roadCondition';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing } from '../../theme/theme';
 import { ROAD_TONES } from './roadStyles';
 
@@ -21,11 +22,12 @@ export function RoadStatusRow({
   status,
   detail,
 }: Props): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <View style={styles.titleLine}>
+        <View style={isCompact ? styles.stackedTitle : styles.titleLine}>
           <AppText variant="rowTitle" style={styles.title}>
             {title}
           </AppText>
@@ -49,11 +51,10 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2, paddingVertical: spacing.md },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
   },
+  stackedTitle: { alignItems: 'flex-start', gap: spacing.xs },
   title: { flexShrink: 1 },
 });
