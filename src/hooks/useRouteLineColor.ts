@@ -4,7 +4,7 @@ import { ensureContrast } from '../theme/routeColor';
 import { lightTheme } from '../theme/theme';
 import { useTransitRoutes } from './useTransitRoutes';
 
-/** Returns a function of a route id. An unknown route has the accent colour. */
+/** Returns a function of a route id. An unknown route is grey. */
 export function useRouteLineColor(
   background: string
 ): (routeId: string) => string {
@@ -12,7 +12,7 @@ export function useRouteLineColor(
   return routeId =>
     ensureContrast(
       routes?.find(route => route.id === routeId)?.color ??
-        lightTheme.tones.accent.fill,
+        lightTheme.tones.neutral.fill,
       background
     );
 }

@@ -13,7 +13,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { radii, spacing } from '../../theme/theme';
 
 const AGENCY_URL = 'https://winnipegtransit.com';
-const ADVICE = 'Times may be wrong. Check winnipegtransit.com.';
+const ADVICE = 'Times may be wrong. Tap for the latest from Winnipeg Transit.';
 
 export function EmergencyPlanNotice(): ReactElement | null {
   const { text, tint } = useTheme().tones.disrupted;

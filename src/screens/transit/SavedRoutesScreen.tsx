@@ -92,7 +92,7 @@ export function SavedRoutesScreen(): ReactElement {
       <View style={styles.header}>
         <SearchField
           label="Search routes"
-          placeholder="Route number or name"
+          placeholder="Number or name"
           value={query}
           onChangeText={setQuery}
         />

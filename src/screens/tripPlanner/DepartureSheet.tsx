@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useNow } from '../../context/NowContext';
 import { MINUTE_MS } from '../../domain/time/durations';
-import { formatInstant, formatShortDate } from '../../domain/time/formatTime';
+import { formatInstant } from '../../domain/time/formatTime';
 import {
   toCalendarDate,
   toClockTime,
@@ -53,12 +53,8 @@ export function DepartureSheet({
       <SegmentedControl
         label="Part to change"
         options={[
-          { value: 'time', label: `Time · ${time}`, icon: Clock },
-          {
-            value: 'date',
-            label: `Day · ${formatShortDate(date, now)}`,
-            icon: Calendar,
-          },
+          { value: 'time', label: 'Time', icon: Clock },
+          { value: 'date', label: 'Day', icon: Calendar },
         ]}
         selectedValue={field}
         onSelect={setField}

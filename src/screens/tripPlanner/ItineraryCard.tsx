@@ -52,7 +52,7 @@ export function ItineraryCard({
     rides.map(ride => `Route ${ride.routeId}`).join(', then ') || 'Walk only';
   // The selected option shows its times in the steps, which leaves room here.
   const shownSteps =
-    isSelected || rides.length === 0
+    rides.length === 0 || (isSelected && rides.length <= 2)
       ? itinerary.steps.filter(step => step.type !== 'transfer')
       : rides;
 
@@ -78,7 +78,9 @@ export function ItineraryCard({
             </Fragment>
           ))}
           {rides.length === 0 && (
-            <AppText variant="rowTitle">{routeNames}</AppText>
+            <AppText variant="rowTitle" style={styles.walkOnly}>
+              {routeNames}
+            </AppText>
           )}
         </View>
         <View style={styles.times}>
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  walkOnly: { marginLeft: spacing.xs },
   note: { paddingBottom: spacing.md },
   warnings: { gap: 2, marginTop: -spacing.xs, paddingBottom: spacing.sm },
 });

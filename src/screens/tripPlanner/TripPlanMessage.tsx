@@ -64,7 +64,7 @@ export function TripPlanMessage({
       icon: RefreshCwOff,
       tone: 'watch',
       title: "Couldn't plan this trip",
-      message: "Winnipeg Transit's planner didn't give an answer.",
+      message: 'No plan came back from Winnipeg Transit.',
       action: { label: 'Try again', onPress: onRetry },
     },
     offline: {

@@ -82,7 +82,7 @@ test('a device in Asia/Singapore requests and shows Winnipeg time', async () => 
   await launchApp(device);
   await planTripTo(/^Campus/);
   await press('Departure time: Leave now');
-  await press(/^Day/, 'radio');
+  await press('Day', 'radio');
   await press('Later day');
   await press('Leave at 08:00 tomorrow');
   expect(listPlanQueries(device).at(-1)).toMatchObject({
