@@ -50,7 +50,7 @@ export function DepartureSheet({
   return (
     <Sheet title="When do you leave?" onClose={onClose}>
       {/* Two iOS wheels at once would not fit a small phone. */}
-      <SegmentedControl
+      <SegmentedControl<typeof field>
         label="Part to change"
         options={[
           { value: 'time', label: 'Time', icon: Clock },
