@@ -21,7 +21,7 @@ const RESIDENT_PLACES = [
   { id: 'home', label: 'Home', query: '200 Langside St' },
   { id: 'campus', label: 'Campus', query: '66 Chancellors Cir' },
   { id: 'work', label: 'Work', query: "1225 St Mary's Rd" },
-  { id: 'gym', label: 'Gym', query: '900 Sargent Ave' },
+  { id: 'gym', label: 'Gym', query: '700 Langside St' },
 ];
 
 export async function seedUserData(

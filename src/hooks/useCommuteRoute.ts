@@ -94,7 +94,8 @@ function useTransitRoute(
     tripPlanFeed,
     mode === 'transit' && !route ? { ...ends, departAt: null } : null
   );
-  const [itinerary] = plan.records;
+  // An earlier plan for the same points may be cached while this one loads.
+  const itinerary = plan.isFetching ? undefined : plan.records[0];
   const { data, isError } = useQuery({
     queryKey: ['transitRoute', ends, itinerary],
     queryFn: itinerary

@@ -11,24 +11,49 @@ import {
   scanCommute,
   type ScanItem,
 } from '../domain/commutes/scanCommute';
-import { assessEvidence, type Evidence } from '../domain/evidence';
+import {
+  findTransitCaveat,
+  type ScanEvidence,
+} from '../domain/commutes/scanStatus';
+import type { Disruption } from '../domain/disruptions/disruption';
+import { assessEvidence } from '../domain/evidence';
 import type { LonLat } from '../domain/geometry/coordinates';
 import { decodePolyline, encodePolyline } from '../domain/geometry/polyline';
+import type { Place } from '../domain/places/place';
 import type { TripEnds } from '../domain/transit/itinerary';
+import type { TravelMode } from '../domain/travelMode';
 import { replaceCommuteRoute } from '../services/storage/commuteRepository';
 import { type Detour, useCommuteDetour } from './useCommuteDetour';
 import { type CommuteRouteState, useCommuteRoute } from './useCommuteRoute';
-import { useWriteUserData } from './useUserData';
+import { useEmergencyPlan } from './useEmergencyPlan';
+import { useUserData, useWriteUserData } from './useUserData';
+
+export interface LocatedCommute {
+  commute: Commute;
+  origin: Place;
+  destination: Place;
+}
 
 export interface CommuteScan extends CommuteRouteState {
   /** Empty without a route. */
   line: LonLat[];
   items: ScanItem[];
-  evidence: Evidence;
+  evidence: ScanEvidence;
+  /** The closures that the line goes around and that are still listed. */
+  avoidedClosures: Disruption[];
   detour: Detour | null;
   keepDetour(): void;
   /** Discards the stored line, so that a new one is computed. */
   resetRoute(): void;
+}
+
+export function useLocatedCommutes(): LocatedCommute[] {
+  const { commutes, places } = useUserData();
+  return commutes.flatMap(commute => {
+    const origin = places.find(({ id }) => id === commute.originPlaceId);
+    const destination = places.find(({ id }) => id === commute.destPlaceId);
+    return origin && destination ? { commute, origin, destination } : [];
+  });
 }
 
 /** Called once for all commutes, so that each disruption is boxed once. */
@@ -46,6 +71,24 @@ export function useScanCandidates(): ScanCandidate[] {
   );
 }
 
+function useScanEvidence(
+  mode: TravelMode,
+  route: CommuteRoute | null,
+  candidates: ScanCandidate[]
+): ScanEvidence {
+  const { emergencyPlan } = useEmergencyPlan();
+  const ridesBus = route !== null && route.routeIds.length > 0;
+  return {
+    ...assessEvidence(useDisruptions().feedsByMode[mode], useNow()),
+    caveat: ridesBus
+      ? findTransitCaveat(
+          candidates.map(item => item.disruption),
+          emergencyPlan !== null
+        )
+      : null,
+  };
+}
+
 export function useCommuteScan(
   commute: Commute,
   { origin, destination }: TripEnds,
@@ -61,7 +104,6 @@ export function useCommuteScan(
     [destination.lat, destination.lon, origin.lat, origin.lon]
   );
   const writeUserData = useWriteUserData();
-  const evidence = assessEvidence(useDisruptions().feedsByMode[mode], useNow());
   const { route, reason } = useCommuteRoute(commute, ends, candidates);
   const line = useMemo(() => decodePolyline(route?.polyline ?? ''), [route]);
   const items = useMemo(
@@ -72,6 +114,10 @@ export function useCommuteScan(
     [candidates, line, mode, route]
   );
   const detour = useCommuteDetour(mode, ends, items, candidates);
+  const evidence = useScanEvidence(mode, route, candidates);
+  const avoidedClosures = useDisruptions()
+    .ranked.map(item => item.disruption)
+    .filter(({ id }) => route?.avoidedClosureIds?.includes(id));
 
   function storeRoute(newRoute: CommuteRoute | null): void {
     writeUserData(database =>
@@ -100,6 +146,7 @@ export function useCommuteScan(
     line,
     items,
     evidence,
+    avoidedClosures,
     detour,
     keepDetour,
     resetRoute,

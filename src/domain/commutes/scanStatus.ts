@@ -1,6 +1,10 @@
 // A commute's status. It reads Clear only with evidence.
 
+import type { Disruption } from '../disruptions/disruption';
 import type { Evidence } from '../evidence';
+import { formatCount } from '../text';
+import { countUnmatchableAdvisories } from '../transit/itineraryWarnings';
+import { EMERGENCY_PLAN_TITLE } from '../transit/transitBriefing';
 import { isImpassable } from './fullClosures';
 import type { ScanItem } from './scanCommute';
 
@@ -8,9 +12,34 @@ import type { ScanItem } from './scanCommute';
 export type ScanStatus =
   'clear' | 'checking' | 'unconfirmed' | 'nearby' | 'affected' | 'blocked';
 
+export interface ScanEvidence extends Evidence {
+  /** A reason, other than a missing feed, why the scan may miss something. */
+  caveat: string | null;
+}
+
+/** Says what could affect any bus ride without appearing in its scan. */
+export function findTransitCaveat(
+  disruptions: Disruption[],
+  hasEmergencyPlan: boolean
+): string | null {
+  if (hasEmergencyPlan) {
+    return EMERGENCY_PLAN_TITLE;
+  }
+  const advisoryCount = countUnmatchableAdvisories(
+    disruptions.filter(item => item.source === 'transit' && !item.geometry)
+  );
+  return advisoryCount > 0
+    ? `${formatCount(advisoryCount, 'advisory', 'advisories')} with no stated route`
+    : null;
+}
+
+export function isScanComplete(evidence: ScanEvidence): boolean {
+  return evidence.missingLabels.length === 0 && evidence.caveat === null;
+}
+
 export function getScanStatus(
   items: ScanItem[],
-  { missingLabels, isChecking }: Evidence
+  evidence: ScanEvidence
 ): ScanStatus {
   const onRoute = items.filter(item => item.isOnRoute);
   if (onRoute.some(item => isImpassable(item.disruption))) {
@@ -19,8 +48,8 @@ export function getScanStatus(
   if (items.length > 0) {
     return onRoute.length > 0 ? 'affected' : 'nearby';
   }
-  if (missingLabels.length === 0) {
+  if (isScanComplete(evidence)) {
     return 'clear';
   }
-  return isChecking ? 'checking' : 'unconfirmed';
+  return evidence.isChecking ? 'checking' : 'unconfirmed';
 }

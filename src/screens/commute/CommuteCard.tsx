@@ -1,6 +1,7 @@
 // One commute: its map, its status, the way around a closure and its items.
 
 import { useNavigation } from '@react-navigation/native';
+import Maximize from 'lucide-react-native/icons/maximize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,26 +10,26 @@ import { Attribution } from '../../components/Attribution';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
+import { RowGroup } from '../../components/RowGroup';
 import { Touchable } from '../../components/Touchable';
 import { TRAVEL_MODE_ICONS } from '../../components/travelModeIcons';
-import type { Commute } from '../../domain/commutes/commute';
 import type { ScanCandidate } from '../../domain/commutes/scanCommute';
-import type { Place } from '../../domain/places/place';
 import { joinDetails } from '../../domain/text';
 import { TRAVEL_MODE_LABELS } from '../../domain/travelMode';
-import { useCommuteScan } from '../../hooks/useCommuteScan';
+import {
+  type LocatedCommute,
+  useCommuteScan,
+} from '../../hooks/useCommuteScan';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/theme';
-import { CommuteMap } from './CommuteMap';
+import { BusRoutes } from './BusRoutes';
+import { CommuteMapView, SMALL_MAP_HEIGHT } from './CommuteMapView';
 import { DetourOffer } from './DetourOffer';
 import { MissingRoute } from './MissingRoute';
-import { RouteNotes } from './RouteNotes';
+import { hasRouteNotes, RouteNotes } from './RouteNotes';
 import { ScanItemList } from './ScanItemList';
 import { ScanSummary } from './ScanSummary';
 
-interface Props {
-  commute: Commute;
-  origin: Place;
-  destination: Place;
+interface Props extends LocatedCommute {
   candidates: ScanCandidate[];
 }
 
@@ -50,48 +51,70 @@ export function CommuteCard({
   return (
     <View>
       <Card>
-        <Touchable
-          aria-label={`${commute.label}, ${subtitle}`}
-          accessibilityHint="Opens this trip in the Trip Planner"
-          onPress={() =>
-            navigation.navigate('TripPlanner', { origin, destination })
-          }
-        >
-          <View style={styles.header}>
-            <IconTile icon={TRAVEL_MODE_ICONS[commute.mode]} tone="accent" />
-            <View style={styles.titles}>
-              <AppText variant="rowTitle">{commute.label}</AppText>
-              <AppText variant="secondary" tone="muted">
-                {subtitle}
-              </AppText>
+        <View>
+          <Touchable
+            aria-label={`${commute.label}, ${subtitle}`}
+            accessibilityHint="Opens this trip in the Trip Planner"
+            onPress={() =>
+              navigation.navigate('TripPlanner', { origin, destination })
+            }
+          >
+            <View style={styles.header}>
+              <IconTile icon={TRAVEL_MODE_ICONS[commute.mode]} tone="accent" />
+              <View style={styles.titles}>
+                <AppText variant="rowTitle">{commute.label}</AppText>
+                <AppText variant="secondary" tone="muted">
+                  {subtitle}
+                </AppText>
+              </View>
             </View>
+            {route && (
+              <View aria-hidden style={styles.map}>
+                <CommuteMapView
+                  scan={scan}
+                  origin={origin}
+                  destination={destination}
+                />
+              </View>
+            )}
+          </Touchable>
+          <View style={styles.editButton}>
+            <IconButton
+              kind="plain"
+              icon={Pencil}
+              label={`Edit ${commute.label}`}
+              onPress={() =>
+                navigation.navigate('CommuteForm', { commuteId: commute.id })
+              }
+            />
           </View>
           {route && (
-            <CommuteMap scan={scan} origin={origin} destination={destination} />
+            <View style={styles.mapButton}>
+              <IconButton
+                kind="floating"
+                icon={Maximize}
+                label={`Open the map of ${commute.label}`}
+                onPress={() =>
+                  navigation.navigate('CommuteMap', { commuteId: commute.id })
+                }
+              />
+            </View>
           )}
-        </Touchable>
-        <View style={styles.editButton}>
-          <IconButton
-            kind="plain"
-            icon={Pencil}
-            label={`Edit ${commute.label}`}
-            onPress={() =>
-              navigation.navigate('CommuteForm', { commuteId: commute.id })
-            }
-          />
         </View>
         {route ? (
           <>
             <ScanSummary scan={scan} />
-            {detour && (
-              <DetourOffer
-                detour={detour}
-                routeLine={scan.line}
-                onKeep={scan.keepDetour}
-              />
-            )}
-            <ScanItemList items={items} />
-            <RouteNotes route={route} scan={scan} />
+            <RowGroup>
+              {detour && <DetourOffer detour={detour} scan={scan} />}
+              {items.length > 0 && <ScanItemList items={items} />}
+              {commute.mode === 'transit' && (
+                <BusRoutes
+                  routeIds={route.routeIds}
+                  onUpdate={scan.resetRoute}
+                />
+              )}
+              {hasRouteNotes(scan) && <RouteNotes scan={scan} />}
+            </RowGroup>
           </>
         ) : (
           <MissingRoute reason={scan.reason} />
@@ -114,5 +137,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   titles: { flex: 1, gap: 2 },
+  map: { height: SMALL_MAP_HEIGHT, pointerEvents: 'none' },
+  mapButton: { position: 'absolute', bottom: spacing.sm, right: spacing.sm },
   editButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
 });

@@ -63,7 +63,7 @@ export function CommuteFormScreen({
             icon={Info}
             text={
               mode.value === 'transit'
-                ? 'Both points go to Winnipeg Transit to look up your trip.'
+                ? 'Winnipeg Transit gets both points to plan it.'
                 : 'Your likely route is worked out on this phone.'
             }
             style={styles.inset}

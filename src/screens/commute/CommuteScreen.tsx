@@ -21,9 +21,12 @@ import { useNow } from '../../context/NowContext';
 import { joinDetails } from '../../domain/text';
 import { formatInstant } from '../../domain/time/formatTime';
 import { getOldestFetchTime } from '../../helpers/feedStatus';
-import { useScanCandidates } from '../../hooks/useCommuteScan';
+import {
+  useLocatedCommutes,
+  useScanCandidates,
+} from '../../hooks/useCommuteScan';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useUserData } from '../../hooks/useUserData';
+import { EmergencyPlanNotice } from '../transit/EmergencyPlanNotice';
 import { CommuteCard } from './CommuteCard';
 import { NoCommutes } from './NoCommutes';
 
@@ -31,10 +34,12 @@ export function CommuteScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const refresh = useRefresh();
-  const { commutes, places } = useUserData();
+  const commutes = useLocatedCommutes();
   const { feedsByMode } = useDisruptions();
   const candidates = useScanCandidates();
-  const feeds = uniq(commutes.flatMap(commute => feedsByMode[commute.mode]));
+  const feeds = uniq(
+    commutes.flatMap(({ commute }) => feedsByMode[commute.mode])
+  );
   const updatedAt = getOldestFetchTime(feeds);
   const hasCommutes = commutes.length > 0;
   const addCommute = (): void => navigation.navigate('CommuteForm');
@@ -62,6 +67,9 @@ export function CommuteScreen(): ReactElement {
       />
       <OfflineBanner updatedAt={updatedAt} />
       <FeedStatusNotes feeds={feeds} isInline />
+      {commutes.some(({ commute }) => commute.mode === 'transit') && (
+        <EmergencyPlanNotice />
+      )}
       {!hasCommutes && <NoCommutes onAdd={addCommute} />}
       <Card>
         <ListRow
@@ -72,23 +80,11 @@ export function CommuteScreen(): ReactElement {
           onPress={() => navigation.navigate('TripPlanner')}
         />
       </Card>
-      {commutes.map(commute => {
-        const origin = places.find(({ id }) => id === commute.originPlaceId);
-        const destination = places.find(({ id }) => id === commute.destPlaceId);
-        return (
-          origin &&
-          destination && (
-            <CardBoundary key={commute.id} subject={commute.label}>
-              <CommuteCard
-                commute={commute}
-                origin={origin}
-                destination={destination}
-                candidates={candidates}
-              />
-            </CardBoundary>
-          )
-        );
-      })}
+      {commutes.map(({ commute, ...ends }) => (
+        <CardBoundary key={commute.id} subject={commute.label}>
+          <CommuteCard commute={commute} {...ends} candidates={candidates} />
+        </CardBoundary>
+      ))}
       {hasCommutes && (
         <AppText variant="caption" tone="muted" isCentered>
           Routes are estimates. Always follow posted signs and officials on the

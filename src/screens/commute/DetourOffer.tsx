@@ -6,45 +6,34 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { Divider } from '../../components/RowGroup';
-import type { LonLat } from '../../domain/geometry/coordinates';
 import { cityRuler } from '../../domain/geometry/distance';
 import { joinDetails } from '../../domain/text';
 import type { Detour } from '../../hooks/useCommuteDetour';
+import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { spacing } from '../../theme/theme';
 import { describeAddedDistance, describeClosures } from './describeScan';
 
 interface Props {
   detour: Detour;
-  routeLine: LonLat[];
-  onKeep(): void;
+  scan: CommuteScan;
 }
 
-export function DetourOffer({
-  detour,
-  routeLine,
-  onKeep,
-}: Props): ReactElement {
+export function DetourOffer({ detour, scan }: Props): ReactElement {
   const { closures, isPending, line } = detour;
   const closuresText = describeClosures(closures);
 
   if (!line) {
     return (
-      <>
-        <ListRow
-          leading={<IconTile icon={Signpost} />}
-          title={
-            isPending ? 'Looking for a way around…' : 'No way around found'
-          }
-          subtitle={`Follow the posted signs at ${closuresText}.`}
-        />
-        <Divider />
-      </>
+      <ListRow
+        leading={<IconTile icon={Signpost} />}
+        title={isPending ? 'Looking for a way around…' : 'No way around found'}
+        subtitle={`Follow the posted signs at ${closuresText}.`}
+      />
     );
   }
 
   const addedMetres =
-    cityRuler.lineDistance(line) - cityRuler.lineDistance(routeLine);
+    cityRuler.lineDistance(line) - cityRuler.lineDistance(scan.line);
   return (
     <>
       <ListRow
@@ -52,13 +41,16 @@ export function DetourOffer({
         title={`Way around ${closuresText}`}
         subtitle={joinDetails(
           describeAddedDistance(addedMetres),
-          'dotted on the map'
+          'green on the map'
         )}
       />
       <View style={styles.action}>
-        <Button kind="secondary" label="Keep as my route" onPress={onKeep} />
+        <Button
+          kind="secondary"
+          label="Keep as my route"
+          onPress={scan.keepDetour}
+        />
       </View>
-      <Divider />
     </>
   );
 }

@@ -1,10 +1,10 @@
 // The origin and destination of a commute, chosen from the saved places.
 
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -36,6 +36,12 @@ const FIELDS = [
 
 type Field = (typeof FIELDS)[number];
 
+interface PlaceRequest {
+  field: Field;
+  /** The places that existed before Add Place opened. */
+  knownIds: string[];
+}
+
 interface Props {
   endpoints: Endpoints;
   errors: FieldErrors<Endpoints>;
@@ -50,21 +56,21 @@ export function EndpointFields({
   const navigation = useNavigation();
   const { places } = useUserData();
   const [openField, setOpenField] = useState<Field | null>(null);
-  const pendingRef = useRef<{ field: Field; knownIds: string[] }>(null);
+  const [request, setRequest] = useState<PlaceRequest | null>(null);
 
-  // On returning from Add Place, the new place fills the field that asked.
-  useFocusEffect(() => {
-    const pending = pendingRef.current;
-    pendingRef.current = null;
-    const added = places.find(place => !pending?.knownIds.includes(place.id));
-    if (pending && added) {
-      onChange({ [pending.field.name]: added.id });
+  // The place saved through Add Place fills the field that asked for it.
+  const addedPlace =
+    request && places.find(place => !request.knownIds.includes(place.id));
+  useEffect(() => {
+    if (request && addedPlace) {
+      setRequest(null);
+      onChange({ [request.field.name]: addedPlace.id });
     }
-  });
+  }, [addedPlace, onChange, request]);
 
   function addPlace(field: Field): void {
     setOpenField(null);
-    pendingRef.current = { field, knownIds: places.map(place => place.id) };
+    setRequest({ field, knownIds: places.map(place => place.id) });
     navigation.navigate('AddPlace');
   }
 

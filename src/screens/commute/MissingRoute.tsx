@@ -10,7 +10,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
 import type { MissingRouteReason } from '../../hooks/useCommuteRoute';
 import { useRefresh } from '../../hooks/useRefresh';
-import { COMMUTE_MAP_HEIGHT } from './CommuteMap';
+import { SMALL_MAP_HEIGHT } from './CommuteMapView';
 
 const MESSAGES: Record<Exclude<MissingRouteReason, 'pending'>, string> = {
   noStreetRoute: "We couldn't find open streets that join these two places.",
@@ -60,7 +60,7 @@ export function MissingRoute({ reason }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   mapSkeleton: {
-    height: COMMUTE_MAP_HEIGHT,
+    height: SMALL_MAP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

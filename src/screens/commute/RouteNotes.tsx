@@ -1,4 +1,4 @@
-// Why a commute's line runs where it does: its buses, or what it goes around.
+// What a commute's line goes around, and the way back from a kept detour.
 
 import Signpost from 'lucide-react-native/icons/signpost';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -6,61 +6,51 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconLine } from '../../components/IconLine';
-import { Divider } from '../../components/RowGroup';
-import { useDisruptions } from '../../context/DisruptionsContext';
-import type { CommuteRoute } from '../../domain/commutes/commute';
-import type { Disruption } from '../../domain/disruptions/disruption';
+import { isScanComplete } from '../../domain/commutes/scanStatus';
 import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { spacing } from '../../theme/theme';
 import { describeClosures } from './describeScan';
 
 interface Props {
-  route: CommuteRoute;
   scan: CommuteScan;
 }
 
-function describeAvoidance(
-  { isUserChosen }: CommuteRoute,
-  closures: Disruption[],
-  hasEvidence: boolean
-): string {
-  if (closures.length > 0) {
-    return isUserChosen
-      ? `You chose this way around ${describeClosures(closures)}.`
-      : `Avoids ${describeClosures(closures)}, closed with no end date.`;
-  }
-  return hasEvidence
-    ? 'The closure you were avoiding is no longer listed.'
-    : 'You chose this way around a closure.';
+export function hasRouteNotes({
+  route,
+  avoidedClosures,
+}: CommuteScan): boolean {
+  return route?.isUserChosen === true || avoidedClosures.length > 0;
 }
 
-export function RouteNotes({ route, scan }: Props): ReactElement | null {
-  const closures = useDisruptions()
-    .ranked.map(item => item.disruption)
-    .filter(({ id }) => route.avoidedClosureIds?.includes(id));
-  if (closures.length === 0 && !route.isUserChosen) {
-    return null;
+function describeAvoidance({
+  route,
+  avoidedClosures,
+  evidence,
+}: CommuteScan): string {
+  if (avoidedClosures.length === 0) {
+    return isScanComplete(evidence)
+      ? 'The closure you were avoiding is no longer listed.'
+      : 'You chose this way around a closure.';
   }
-  const hasEvidence = scan.evidence.missingLabels.length === 0;
+  const closuresText = describeClosures(avoidedClosures);
+  return route?.isUserChosen
+    ? `You chose this way around ${closuresText}.`
+    : `Avoids ${closuresText}, closed with no end date.`;
+}
 
+export function RouteNotes({ scan }: Props): ReactElement {
   return (
-    <>
-      {scan.items.length > 0 && <Divider />}
-      <View style={styles.notes}>
-        <IconLine
-          icon={Signpost}
-          text={describeAvoidance(route, closures, hasEvidence)}
+    <View style={styles.notes}>
+      <IconLine icon={Signpost} text={describeAvoidance(scan)} />
+      {scan.route?.isUserChosen && (
+        <Button
+          kind="secondary"
+          icon={Undo}
+          label="Back to likely route"
+          onPress={scan.resetRoute}
         />
-        {route.isUserChosen && (
-          <Button
-            kind="secondary"
-            icon={Undo}
-            label="Back to likely route"
-            onPress={scan.resetRoute}
-          />
-        )}
-      </View>
-    </>
+      )}
+    </View>
   );
 }
 

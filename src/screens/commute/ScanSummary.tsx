@@ -14,6 +14,7 @@ import { TILE_SIZE } from '../../components/IconTile';
 import { useTheme } from '../../context/ThemeContext';
 import {
   getScanStatus,
+  isScanComplete,
   type ScanStatus,
 } from '../../domain/commutes/scanStatus';
 import { cityRuler, formatDistance } from '../../domain/geometry/distance';
@@ -40,7 +41,7 @@ interface Props {
 
 function describeStatus(
   status: ScanStatus,
-  { items, evidence: { missingLabels } }: CommuteScan
+  { items, evidence }: CommuteScan
 ): [title: string, detail: string] {
   switch (status) {
     case 'clear':
@@ -48,13 +49,16 @@ function describeStatus(
     case 'checking':
       return ['Checking…', 'Getting the latest updates'];
     case 'unconfirmed':
-      return ["Can't confirm", describeMissingSources(missingLabels)];
+      return [
+        "Can't confirm",
+        evidence.caveat ?? describeMissingSources(evidence.missingLabels),
+      ];
     default:
       return [
         formatCount(items.length, 'disruption'),
         joinDetails(
           describeItems(items),
-          missingLabels.length > 0 && 'May be incomplete'
+          !isScanComplete(evidence) && 'May be incomplete'
         ),
       ];
   }

@@ -5,7 +5,7 @@ import { CORRIDOR_METRES } from '../../domain/commutes/corridor';
 import type { ScanItem } from '../../domain/commutes/scanCommute';
 import type { Disruption } from '../../domain/disruptions/disruption';
 import { formatDistance } from '../../domain/geometry/distance';
-import { formatCount, formatList, joinDetails } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 
 const MAX_NAMED_CLOSURE_COUNT = 2;
 /** Differences below this are within the error of the street data. */
@@ -20,10 +20,9 @@ export function describeItems(items: ScanItem[]): string {
   if (onRouteCount === 0) {
     return 'Nearby, not on your route';
   }
-  return joinDetails(
-    `${onRouteCount} on your route`,
-    nearCount > 0 && `${nearCount} nearby`
-  );
+  return nearCount === 0
+    ? 'On your route'
+    : `${onRouteCount} on your route · ${nearCount} nearby`;
 }
 
 /** "At 2.3 km" along the route, or "120 m away" from it. */

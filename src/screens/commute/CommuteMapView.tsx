@@ -1,0 +1,92 @@
+// A commute on a map: its line, the way around a closure, and its disruptions.
+
+import type { ReactElement } from 'react';
+import { toDisruptionLines } from '../../components/map/disruptionLines';
+import { FittedMap } from '../../components/map/FittedMap';
+import {
+  type ScanItem,
+  selectKeyItems,
+} from '../../domain/commutes/scanCommute';
+import { getDisruptionKind } from '../../domain/disruptions/disruptionMarker';
+import { toCoordinates } from '../../domain/geometry/coordinates';
+import { measureDistance } from '../../domain/geometry/distance';
+import type { MapLine, MapMarker } from '../../domain/map/mapScene';
+import type { NamedPoint } from '../../domain/places/place';
+import type { CommuteScan } from '../../hooks/useCommuteScan';
+import { darkTheme } from '../../theme/theme';
+
+export const SMALL_MAP_HEIGHT = 180;
+
+/** The least distance between two pins, as a share of the distance between the ends. */
+const SMALL_MAP_PIN_SPACING = 0.25;
+const FULL_MAP_PIN_SPACING = 0.08;
+const MAX_PIN_COUNT = 12;
+
+interface Props {
+  scan: CommuteScan;
+  origin: NamedPoint;
+  destination: NamedPoint;
+  isFullScreen?: boolean;
+}
+
+function toEndMarker(
+  kind: 'origin' | 'destination',
+  { lat, lon, label }: NamedPoint
+): MapMarker {
+  return { id: kind, kind, label, lat, lon };
+}
+
+function toItemMarkers({ disruption, approach }: ScanItem): MapMarker[] {
+  const { id, title: label } = disruption;
+  const kind = getDisruptionKind(disruption);
+  return approach
+    ? [{ id, kind, label, ...toCoordinates(approach.position) }]
+    : [];
+}
+
+/** Drops each marker that would cover an earlier one. */
+function removeOverlaps(markers: MapMarker[], minMetres: number): MapMarker[] {
+  const kept: MapMarker[] = [];
+  for (const marker of markers) {
+    if (kept.every(other => measureDistance(marker, other) >= minMetres)) {
+      kept.push(marker);
+    }
+  }
+  return kept;
+}
+
+export function CommuteMapView({
+  scan: { line, detour, items },
+  origin,
+  destination,
+  isFullScreen = false,
+}: Props): ReactElement {
+  const { accent, clear } = darkTheme.tones;
+  const detourLines: MapLine[] = detour?.line
+    ? [{ id: 'detour', coordinates: detour.line, color: clear.text }]
+    : [];
+  // A pin is wider than most detours, so it would hide the way around.
+  const pinnedItems = detour?.line ? [] : selectKeyItems(items, MAX_PIN_COUNT);
+  const spacing = isFullScreen ? FULL_MAP_PIN_SPACING : SMALL_MAP_PIN_SPACING;
+
+  return (
+    <FittedMap
+      isInteractive={isFullScreen}
+      markers={removeOverlaps(
+        [
+          toEndMarker('origin', origin),
+          toEndMarker('destination', destination),
+          ...pinnedItems.flatMap(toItemMarkers),
+        ],
+        measureDistance(origin, destination) * spacing
+      )}
+      lines={[
+        ...detourLines,
+        { id: 'route', coordinates: line, color: accent.text },
+        ...items
+          .filter(item => item.approach && (item.isOnRoute || isFullScreen))
+          .flatMap(item => toDisruptionLines(item.disruption)),
+      ]}
+    />
+  );
+}
