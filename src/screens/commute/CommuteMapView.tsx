@@ -65,8 +65,13 @@ export function CommuteMapView({
   const detourLines: MapLine[] = detour?.line
     ? [{ id: 'detour', coordinates: detour.line, color: clear.text }]
     : [];
-  // A pin is wider than most detours, so it would hide the way around.
+  // Pins and lesser closures would hide the way around, so it is drawn alone.
   const pinnedItems = detour?.line ? [] : selectKeyItems(items, MAX_PIN_COUNT);
+  const closures = detour?.line
+    ? detour.closures
+    : items
+        .filter(item => item.isOnRoute && item.approach)
+        .map(item => item.disruption);
   const spacing = isFullScreen ? FULL_MAP_PIN_SPACING : SMALL_MAP_PIN_SPACING;
 
   return (
@@ -83,9 +88,7 @@ export function CommuteMapView({
       lines={[
         ...detourLines,
         { id: 'route', coordinates: line, color: accent.text },
-        ...items
-          .filter(item => item.approach && (item.isOnRoute || isFullScreen))
-          .flatMap(item => toDisruptionLines(item.disruption)),
+        ...closures.flatMap(toDisruptionLines),
       ]}
     />
   );

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import uniq from 'lodash-es/uniq';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardBoundary } from '../../components/CardBoundary';
 import { FeedStatusNotes } from '../../components/FeedStatusNotes';
@@ -25,6 +26,8 @@ import {
   useLocatedCommutes,
   useScanCandidates,
 } from '../../hooks/useCommuteScan';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefresh } from '../../hooks/useRefresh';
 import { EmergencyPlanNotice } from '../transit/EmergencyPlanNotice';
 import { CommuteCard } from './CommuteCard';
@@ -34,6 +37,8 @@ export function CommuteScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const refresh = useRefresh();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const commutes = useLocatedCommutes();
   const { feedsByMode } = useDisruptions();
   const candidates = useScanCandidates();
@@ -56,19 +61,29 @@ export function CommuteScreen(): ReactElement {
           hasCommutes && (
             <>
               <RefreshButton refresh={refresh} />
-              <IconButton
-                icon={Plus}
-                label="Add a commute"
-                onPress={addCommute}
-              />
+              {!isCompact && (
+                <IconButton
+                  icon={Plus}
+                  label="Add a commute"
+                  onPress={addCommute}
+                />
+              )}
             </>
           )
         }
       />
       <OfflineBanner updatedAt={updatedAt} />
-      <FeedStatusNotes feeds={feeds} isInline />
+      {isOnline && <FeedStatusNotes feeds={feeds} isInline />}
       {commutes.some(({ commute }) => commute.mode === 'transit') && (
         <EmergencyPlanNotice />
+      )}
+      {hasCommutes && isCompact && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add a commute"
+          onPress={addCommute}
+        />
       )}
       {!hasCommutes && <NoCommutes onAdd={addCommute} />}
       <Card>

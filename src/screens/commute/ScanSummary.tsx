@@ -9,6 +9,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { TILE_SIZE } from '../../components/IconTile';
 import { useTheme } from '../../context/ThemeContext';
@@ -24,6 +25,9 @@ import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, type ToneName } from '../../theme/theme';
 import { CLEAR_DETAIL, describeItems } from './describeScan';
+
+/** Below this, "12 disruptions" wraps beside the length. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 const STATUS_STYLES: Record<ScanStatus, { icon: LucideIcon; tone: ToneName }> =
   {
@@ -66,7 +70,8 @@ function describeStatus(
 
 export function ScanSummary({ scan }: Props): ReactElement {
   const { tones } = useTheme();
-  const isCompact = useIsCompact();
+  const isNarrow = useSafeAreaFrame().width < MIN_TWO_COLUMN_WIDTH;
+  const isCompact = useIsCompact() || isNarrow;
   const status = getScanStatus(scan.items, scan.evidence);
   const { icon: Icon, tone } = STATUS_STYLES[status];
   const [title, detail] = describeStatus(status, scan);
