@@ -1,7 +1,13 @@
 // The preview's map: the app's offline map over drawn streets, with wheel zoom.
 
 import debounce from 'lodash-es/debounce';
-import { type ReactElement, useMemo, type WheelEvent } from 'react';
+import {
+  type ReactElement,
+  type MouseEvent,
+  useMemo,
+  useRef,
+  type WheelEvent,
+} from 'react';
 import { MapSurface } from '../../src/components/map/MapSurface';
 import { useMapCamera } from '../../src/components/map/useMapCamera';
 import { zoomViewport } from '../../src/domain/map/viewport';
@@ -11,6 +17,7 @@ import { BasemapCanvas } from './BasemapCanvas';
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 240;
 /** A wheel has no end event, so a pause of this length ends the gesture. */
 const WHEEL_IDLE_MS = 120;
+const MAX_CLICK_DISTANCE = 10;
 
 export function PreviewMapRenderer(props: MapRendererProps): ReactElement {
   const camera = useMapCamera(props);
@@ -19,6 +26,18 @@ export function PreviewMapRenderer(props: MapRendererProps): ReactElement {
     () => debounce(controls.reportRegion, WHEEL_IDLE_MS),
     [controls]
   );
+
+  const pointerDownRef = useRef({ x: 0, y: 0 });
+
+  // A phone cancels a marker's press when a drag starts. A browser sends a click.
+  function stopClickAfterDrag(event: MouseEvent): void {
+    const { x, y } = pointerDownRef.current;
+    const distance = Math.hypot(event.clientX - x, event.clientY - y);
+    const isFromPointer = event.detail > 0;
+    if (isFromPointer && distance > MAX_CLICK_DISTANCE) {
+      event.stopPropagation();
+    }
+  }
 
   function zoomWithWheel(event: WheelEvent): void {
     const { left, top } = event.currentTarget.getBoundingClientRect();
@@ -35,6 +54,10 @@ export function PreviewMapRenderer(props: MapRendererProps): ReactElement {
   return (
     <div
       onWheel={props.isInteractive ? zoomWithWheel : undefined}
+      onPointerDownCapture={({ clientX: x, clientY: y }) => {
+        pointerDownRef.current = { x, y };
+      }}
+      onClickCapture={stopClickAfterDrag}
       style={{ display: 'flex', flex: 1, minHeight: 0 }}
     >
       <MapSurface

@@ -17,8 +17,11 @@ import {
   type Viewport,
 } from './viewport';
 
-/** At a whole zoom level. Between levels it is at least 50 pixels on screen. */
-export const CLUSTER_RADIUS_PIXELS = 72;
+/** At a whole zoom level; on screen it grows to twice this before the next. */
+export const CLUSTER_RADIUS_PIXELS = 68;
+
+/** A renderer that was sent to zoom 14 can report 13.999. */
+const ZOOM_TOLERANCE = 0.05;
 
 export interface Pin extends Coordinates {
   id: string;
@@ -36,6 +39,10 @@ export interface ClusterIndex<Item extends Pin> {
 
 interface ProjectedPin<Item> extends Point {
   pin: Item;
+}
+
+function getZoomLevel({ zoom }: Viewport): number {
+  return Math.floor(zoom + ZOOM_TOLERANCE);
 }
 
 /** Sorts by id, so that the groups do not depend on the order of `pins`. */
@@ -119,7 +126,7 @@ export function buildClusterIndex<Item extends Pin>(
         x: viewport.width + marginPixels,
         y: viewport.height + marginPixels,
       });
-      return getGroups(Math.round(viewport.zoom)).filter(
+      return getGroups(getZoomLevel(viewport)).filter(
         ({ x, y }) => x >= west && x <= east && y >= north && y <= south
       );
     },
@@ -135,7 +142,7 @@ export function findExpansionViewport(
   viewport: Viewport
 ): Viewport | null {
   const projectedPins = projectPins(pins);
-  const splitZoom = range(Math.round(viewport.zoom) + 1, MAX_ZOOM + 1, 1).find(
+  const splitZoom = range(getZoomLevel(viewport) + 1, MAX_ZOOM + 1, 1).find(
     zoomLevel => groupPins(projectedPins, zoomLevel).length > 1
   );
   if (splitZoom === undefined) {

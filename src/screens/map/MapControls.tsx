@@ -15,6 +15,7 @@ import { Touchable } from '../../components/Touchable';
 import { ThemeContext } from '../../context/ThemeContext';
 import { getItemSource, type MapItem } from '../../domain/map/mapItem';
 import type { FeedState } from '../../hooks/useFeed';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { PROVIDERS } from '../../services/feeds/providers';
 import {
   darkTheme,
@@ -43,6 +44,9 @@ interface Props {
 export function MapControls(props: Props): ReactElement {
   const { feeds, itemsInView, isLocating, hasBottomControls, onZoom } = props;
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  // On a small screen the notices would cover the selected pin.
+  const hasStatus = hasBottomControls || !isCompact;
   const hasProvincialItem = itemsInView.some(
     item => getItemSource(item) === 'province'
   );
@@ -54,7 +58,9 @@ export function MapControls(props: Props): ReactElement {
       <StatusBarScrim />
       <View style={[styles.top, { top: insets.top + spacing.sm }]}>
         <View style={[styles.column, styles.status]}>
-          <MapStatus feeds={feeds} onPress={props.onOpenLayers} />
+          {hasStatus && (
+            <MapStatus feeds={feeds} onPress={props.onOpenLayers} />
+          )}
         </View>
         <View style={styles.column}>
           <IconButton
@@ -81,7 +87,7 @@ export function MapControls(props: Props): ReactElement {
           >
             <List size={18} color={darkTheme.colors.text} />
             <AppText variant="label" isTabular style={styles.listLabel}>
-              {listLabel}
+              {isCompact ? 'List' : listLabel}
             </AppText>
           </Touchable>
           <View style={styles.column}>

@@ -37,9 +37,7 @@ function describeFeeds(feeds: FeedState[], now: number): NoticeProps | null {
   });
   if (firstProblem) {
     const text =
-      otherProblems.length === 0
-        ? firstProblem
-        : `Map may be incomplete · no recent data from ${otherProblems.length + 1} sources`;
+      otherProblems.length === 0 ? firstProblem : 'Map may be incomplete';
     return { icon: RefreshCwOff, tone: 'watch', text };
   }
   return feeds.some(feed => feed.status === 'loading')

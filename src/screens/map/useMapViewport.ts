@@ -13,7 +13,7 @@ import {
 } from '../../domain/map/viewport';
 import type { MapHandle } from '../../services/appDependencies';
 
-const INITIAL_ZOOM = 13.5;
+const INITIAL_ZOOM = 14;
 
 interface MapViewport {
   mapRef: RefObject<MapHandle | null>;
