@@ -1,4 +1,5 @@
-// Draws the city database's streets and the rivers on a canvas.
+// Draws the city database's streets and the rivers on a canvas. Drawing is slow,
+// so between drawings a CSS transform keeps the canvas aligned with the map.
 
 import clamp from 'lodash-es/clamp';
 import {
@@ -9,7 +10,11 @@ import {
   useState,
 } from 'react';
 import { useDependencies } from '../../src/context/DependenciesContext';
-import type { Viewport } from '../../src/domain/map/viewport';
+import {
+  getWorldSize,
+  type Point,
+  type Viewport,
+} from '../../src/domain/map/viewport';
 import { mapColors } from '../../src/theme/theme';
 import {
   type Basemap,
@@ -18,6 +23,9 @@ import {
   PATH_ZOOM,
   TILE_SIZE,
 } from './basemapTiles';
+
+const OVERSCAN_PIXELS = 160;
+const REDRAW_DELAY_MS = 150;
 
 interface Props {
   viewport: Viewport;
@@ -64,10 +72,37 @@ function drawBasemap(
   );
 }
 
+/** Returns the pixels from the centre of `viewport` to that of the drawing. */
+function measureOffset(drawnViewport: Viewport, viewport: Viewport): Point {
+  const worldSize = getWorldSize(viewport.zoom);
+  return {
+    x: (drawnViewport.centre.x - viewport.centre.x) * worldSize,
+    y: (drawnViewport.centre.y - viewport.centre.y) * worldSize,
+  };
+}
+
+/** Follows `viewport` when it pauses, or has moved too far to wait for that. */
+function useDrawnViewport(viewport: Viewport): Viewport {
+  const [drawnViewport, setDrawnViewport] = useState(viewport);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnViewport(viewport), REDRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [viewport]);
+
+  const offset = measureOffset(drawnViewport, viewport);
+  if (Math.max(Math.abs(offset.x), Math.abs(offset.y)) > OVERSCAN_PIXELS) {
+    setDrawnViewport(viewport);
+  }
+  return drawnViewport;
+}
+
 export function BasemapCanvas({ viewport }: Props): ReactElement {
   const { cityDatabase } = useDependencies();
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [basemap, setBasemap] = useState<Basemap | null>(null);
+  const drawnViewport = useDrawnViewport(viewport);
+  const width = drawnViewport.width + 2 * OVERSCAN_PIXELS;
+  const height = drawnViewport.height + 2 * OVERSCAN_PIXELS;
 
   useEffect(() => {
     loadBasemap(cityDatabase).then(setBasemap);
@@ -76,18 +111,28 @@ export function BasemapCanvas({ viewport }: Props): ReactElement {
   useLayoutEffect(() => {
     const context = canvasRef.current?.getContext('2d');
     if (context && basemap) {
-      drawBasemap(context, basemap, viewport);
+      drawBasemap(context, basemap, { ...drawnViewport, width, height });
     }
-  }, [basemap, viewport]);
+  }, [basemap, drawnViewport, height, width]);
 
-  const { width, height } = viewport;
+  const { x, y } = measureOffset(drawnViewport, viewport);
+  const scale = 2 ** (viewport.zoom - drawnViewport.zoom);
   return (
     <canvas
       ref={canvasRef}
       aria-hidden
       width={Math.round(width * devicePixelRatio)}
       height={Math.round(height * devicePixelRatio)}
-      style={{ position: 'absolute', width, height, pointerEvents: 'none' }}
+      style={{
+        position: 'absolute',
+        left: (viewport.width - width) / 2,
+        top: (viewport.height - height) / 2,
+        width,
+        height,
+        transform: `translate(${x}px, ${y}px) scale(${scale})`,
+        willChange: 'transform',
+        pointerEvents: 'none',
+      }}
     />
   );
 }

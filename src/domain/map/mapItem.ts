@@ -70,7 +70,7 @@ function toEventItem(event: MajorEvent): MapItem | null {
     return null;
   }
   return buildItem(
-    { id, lat, lon, kind: 'event', label: `${title}, event on ${venue}` },
+    { id, lat, lon, kind: 'event', label: `${title}, event, ${venue}` },
     'events',
     { type: 'event', event }
   );
