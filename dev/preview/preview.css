@@ -142,3 +142,24 @@ body {
     display: none;
   }
 }
+/* react-native-web's switch is small and teal; draw the phone's instead. */
+.phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+.phone div:has(> input[role='switch']:disabled) {
+  opacity: 0.45;
+}
+.phone div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+.phone div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background: white !important;
+}
+.phone div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}

@@ -10,7 +10,7 @@ export const PRIVACY_DETAILS = [
   },
   {
     title: 'Leaves your phone',
-    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, without saying which house is yours. Photos load from the source that published them. The map loads from Google, which sees the area you view and collects its own usage and crash data, with a device identifier.",
+    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, in requests that are the same for every home on the street with that day. Photos load from the source that published them. The map loads from Google, which sees the area you view and collects its own usage and crash data, with a device identifier.",
   },
 ];
 

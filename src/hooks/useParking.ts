@@ -30,9 +30,11 @@ export interface Parking {
 function useHomePlowZone(): string | null {
   const { cityDatabase } = useDependencies();
   const home = useHomePlace();
+  // A street or a neighbourhood can span several zones.
+  const point = home?.civicAddress ? { lat: home.lat, lon: home.lon } : null;
   const { data } = useQuery({
-    queryKey: ['plowZone', home?.lat, home?.lon],
-    queryFn: async () => home && findPlowZone(cityDatabase, home),
+    queryKey: ['plowZone', point],
+    queryFn: async () => point && findPlowZone(cityDatabase, point),
   });
   return data ?? null;
 }

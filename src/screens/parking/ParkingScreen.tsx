@@ -62,14 +62,18 @@ export function ParkingScreen(): ReactElement {
       <Card>
         <BanSummary parking={parking} />
       </Card>
-      {!home && (
+      {!home?.civicAddress && (
         <Card>
           <ListRow
             leading={<IconTile icon={House} tone="accent" />}
-            title="Set your home"
+            title={home ? 'Confirm your address' : 'Set your home'}
             subtitle="See your snow zone and its shift"
             hasChevron
-            onPress={() => navigation.navigate('AddPlace', { isHome: true })}
+            onPress={() =>
+              home
+                ? navigation.navigate('PlaceForm', { placeId: home.id })
+                : navigation.navigate('AddPlace', { isHome: true })
+            }
           />
         </Card>
       )}
