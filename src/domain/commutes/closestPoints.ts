@@ -3,6 +3,8 @@
 import type { LonLat } from '../geometry/coordinates';
 import { cityRuler } from '../geometry/distance';
 
+const { kx: METRES_PER_LON, ky: METRES_PER_LAT } = cityRuler;
+
 export interface Segment {
   start: LonLat;
   end: LonLat;
@@ -13,6 +15,13 @@ export interface ClosestPoints {
   point: LonLat;
   otherPoint: LonLat;
   gapMetres: number;
+}
+
+function interpolate(start: LonLat, end: LonLat, fraction: number): LonLat {
+  return [
+    start[0] + fraction * (end[0] - start[0]),
+    start[1] + fraction * (end[1] - start[1]),
+  ];
 }
 
 function findCrossing({ start, end }: Segment, other: Segment): LonLat | null {
@@ -28,20 +37,31 @@ function findCrossing({ start, end }: Segment, other: Segment): LonLat | null {
   const otherFraction = (offsetX * dy - offsetY * dx) / determinant;
   const isCrossing =
     fraction >= 0 && fraction <= 1 && otherFraction >= 0 && otherFraction <= 1;
-  return isCrossing
-    ? [start[0] + fraction * dx, start[1] + fraction * dy]
-    : null;
+  return isCrossing ? interpolate(start, end, fraction) : null;
 }
 
+/** The scan's inner loop: `cityRuler.pointOnLine` is slower. */
 function projectPoint(position: LonLat, { start, end }: Segment): LonLat {
-  return cityRuler.pointOnLine([start, end], position).point;
+  const dx = (end[0] - start[0]) * METRES_PER_LON;
+  const dy = (end[1] - start[1]) * METRES_PER_LAT;
+  const dotProduct =
+    (position[0] - start[0]) * METRES_PER_LON * dx +
+    (position[1] - start[1]) * METRES_PER_LAT * dy;
+  if (dotProduct <= 0) {
+    return start;
+  }
+  const fraction = dotProduct / (dx * dx + dy * dy);
+  return fraction >= 1 ? end : interpolate(start, end, fraction);
 }
 
 function pairPoints(point: LonLat, otherPoint: LonLat): ClosestPoints {
   return {
     point,
     otherPoint,
-    gapMetres: cityRuler.distance(point, otherPoint),
+    gapMetres: Math.hypot(
+      (point[0] - otherPoint[0]) * METRES_PER_LON,
+      (point[1] - otherPoint[1]) * METRES_PER_LAT
+    ),
   };
 }
 

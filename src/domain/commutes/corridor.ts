@@ -6,6 +6,7 @@ import { cityRuler } from '../geometry/distance';
 import { MAX_OFFSET_METRES } from '../routing/runsAlong';
 import { type ClosestPoints, findClosestPoints } from './closestPoints';
 import {
+  areBoxesWithin,
   type BoundingBox,
   type BoxedSegment,
   type LineIndex,
@@ -68,6 +69,16 @@ function findClosestPair(
     }
   }
   return closestPair;
+}
+
+/** Drops the geometries that are outside the box around the whole corridor. */
+export function selectInReach<Item extends BoxedGeometry>(
+  route: LineIndex,
+  geometries: Item[]
+): Item[] {
+  return geometries.filter(({ box }) =>
+    areBoxesWithin(route.box, box, SEARCH_RADIUS_METRES)
+  );
 }
 
 /** Returns null when no part of `geometry` is in the corridor around `route`. */

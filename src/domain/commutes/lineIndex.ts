@@ -49,7 +49,7 @@ export function getBoundingBox(positions: LonLat[]): BoundingBox {
   };
 }
 
-function areBoxesWithin(
+export function areBoxesWithin(
   box: BoundingBox,
   other: BoundingBox,
   metres: number
@@ -113,15 +113,13 @@ export function listSegmentsNear(
   metres: number
 ): BoxedSegment[] {
   const segments: BoxedSegment[] = [];
-  if (areBoxesWithin(index.box, box, metres)) {
-    for (const group of index.groups) {
-      if (areBoxesWithin(group.box, box, metres)) {
-        segments.push(
-          ...group.segments.filter(segment =>
-            areBoxesWithin(segment.box, box, metres)
-          )
-        );
-      }
+  for (const group of index.groups) {
+    if (areBoxesWithin(group.box, box, metres)) {
+      segments.push(
+        ...group.segments.filter(segment =>
+          areBoxesWithin(segment.box, box, metres)
+        )
+      );
     }
   }
   return segments;

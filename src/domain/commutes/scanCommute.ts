@@ -7,7 +7,12 @@ import { getGeometryParts, type LonLat } from '../geometry/coordinates';
 import { MAX_OFFSET_METRES } from '../routing/runsAlong';
 import { affectsAnyRoute, putRoutesFirst } from '../transit/routeTitle';
 import type { TravelMode } from '../travelMode';
-import { type Approach, type BoxedGeometry, findApproach } from './corridor';
+import {
+  type Approach,
+  type BoxedGeometry,
+  findApproach,
+  selectInReach,
+} from './corridor';
 import { listClosedLines, runsAlongClosure } from './fullClosures';
 import {
   getBoundingBox,
@@ -88,8 +93,11 @@ export function scanCommute(
   candidates: ScanCandidate[]
 ): ScanItem[] {
   const routeIndex = indexLine(line);
+  // A bus ride is also affected by items outside its corridor.
+  const reachable =
+    routeIds.length > 0 ? candidates : selectInReach(routeIndex, candidates);
   const items: ScanItem[] = [];
-  for (const candidate of candidates) {
+  for (const candidate of reachable) {
     const approach = findApproach(routeIndex, candidate);
     const isOnUsedRoute = affectsUsedRoute(candidate, routeIds);
     if (
