@@ -11,7 +11,9 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
@@ -40,6 +42,18 @@ export function TripSheet({
   const snapPoints = useMemo(() => [height, '100%'], [height]);
   const Chevron = isExpanded ? ChevronDown : ChevronUp;
 
+  // `onChange` misses a drag that ends exactly on a snap point.
+  const animatedIndex = useSharedValue(0);
+  useAnimatedReaction(
+    () => animatedIndex.get() > 0.5,
+    (isAboveMiddle, wasAboveMiddle) => {
+      if (isAboveMiddle !== (wasAboveMiddle ?? false)) {
+        scheduleOnRN(setIsExpanded, isAboveMiddle);
+      }
+    },
+    [animatedIndex]
+  );
+
   return (
     <BottomSheet
       ref={sheetRef}
@@ -53,7 +67,7 @@ export function TripSheet({
       handleComponent={null}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.card }]}
-      onChange={index => setIsExpanded(index === 1)}
+      animatedIndex={animatedIndex}
     >
       <View style={[styles.grabber, { backgroundColor: tones.neutral.fill }]} />
       <View style={styles.header}>
