@@ -11,8 +11,7 @@ import {
 } from 'react';
 import { useDependencies } from '../../src/context/DependenciesContext';
 import {
-  getWorldSize,
-  type Point,
+  measureCentreOffset,
   type Viewport,
 } from '../../src/domain/map/viewport';
 import { mapColors } from '../../src/theme/theme';
@@ -72,15 +71,6 @@ function drawBasemap(
   );
 }
 
-/** Returns the pixels from the centre of `viewport` to that of the drawing. */
-function measureOffset(drawnViewport: Viewport, viewport: Viewport): Point {
-  const worldSize = getWorldSize(viewport.zoom);
-  return {
-    x: (drawnViewport.centre.x - viewport.centre.x) * worldSize,
-    y: (drawnViewport.centre.y - viewport.centre.y) * worldSize,
-  };
-}
-
 /** Follows `viewport` when it pauses, or has moved too far to wait for that. */
 function useDrawnViewport(viewport: Viewport): Viewport {
   const [drawnViewport, setDrawnViewport] = useState(viewport);
@@ -89,7 +79,7 @@ function useDrawnViewport(viewport: Viewport): Viewport {
     return () => clearTimeout(timer);
   }, [viewport]);
 
-  const offset = measureOffset(drawnViewport, viewport);
+  const offset = measureCentreOffset(drawnViewport, viewport);
   if (Math.max(Math.abs(offset.x), Math.abs(offset.y)) > OVERSCAN_PIXELS) {
     setDrawnViewport(viewport);
   }
@@ -115,7 +105,7 @@ export function BasemapCanvas({ viewport }: Props): ReactElement {
     }
   }, [basemap, drawnViewport, height, width]);
 
-  const { x, y } = measureOffset(drawnViewport, viewport);
+  const { x, y } = measureCentreOffset(drawnViewport, viewport);
   const scale = 2 ** (viewport.zoom - drawnViewport.zoom);
   return (
     <canvas

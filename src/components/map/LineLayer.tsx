@@ -1,6 +1,6 @@
 // The offline map's lines.
 
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type LonLat, toCoordinates } from '../../domain/geometry/coordinates';
@@ -25,7 +25,10 @@ function buildPathData(coordinates: LonLat[], viewport: Viewport): string {
     .join('');
 }
 
-export function LineLayer({ lines, viewport }: Props): ReactElement {
+export const LineLayer = memo(function LineLayer({
+  lines,
+  viewport,
+}: Props): ReactElement {
   return (
     <View aria-hidden style={styles.layer}>
       <Svg width={viewport.width} height={viewport.height}>
@@ -44,7 +47,7 @@ export function LineLayer({ lines, viewport }: Props): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { MapRendererProps } from '../../services/appDependencies';
 import { mapColors } from '../../theme/theme';
-import { LineLayer } from './LineLayer';
 import { buildMoveGesture, buildPressGesture } from './mapGestures';
-import { MarkerLayer } from './MarkerLayer';
+import { SceneLayers } from './SceneLayers';
 import type { MapCamera } from './useMapCamera';
 
 interface Props {
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export function MapSurface({ map, camera, basemap }: Props): ReactElement {
-  const { viewport, isMeasured, controls, onLayout } = camera;
+  const { isMeasured, controls, onLayout } = camera;
   const { onPress, onLongPress } = map;
   const moveGesture = useMemo(() => buildMoveGesture(controls), [controls]);
   const pressGesture = useMemo(
@@ -29,13 +28,7 @@ export function MapSurface({ map, camera, basemap }: Props): ReactElement {
   const scene = (
     <View style={[styles.scene, !isMeasured && styles.transparent]}>
       {basemap}
-      <LineLayer lines={map.lines} viewport={viewport} />
-      <MarkerLayer
-        markers={map.markers}
-        userPosition={map.userPosition}
-        viewport={viewport}
-        onMarkerPress={map.onMarkerPress}
-      />
+      <SceneLayers map={map} camera={camera} />
     </View>
   );
 

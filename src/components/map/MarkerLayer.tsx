@@ -40,7 +40,7 @@ interface MarkerContentProps {
   onPress?(marker: MapMarker): void;
 }
 
-// Memoized, so that a frame of a gesture updates only the anchors.
+// Memoized, so that a frame of a zoom updates only the anchors.
 const MarkerContent = memo(function MarkerContent({
   marker,
   onPress,
@@ -67,7 +67,7 @@ interface Props extends Pick<
   viewport: Viewport;
 }
 
-export function MarkerLayer({
+export const MarkerLayer = memo(function MarkerLayer({
   markers,
   userPosition,
   viewport,
@@ -103,7 +103,7 @@ export function MarkerLayer({
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   anchor: {

@@ -34,6 +34,8 @@ export interface CameraControls {
 export interface MapCamera {
   viewport: Viewport;
   isMeasured: boolean;
+  /** True from a move's first step until its region is reported. */
+  isMoving: boolean;
   controls: CameraControls;
   onLayout(event: LayoutChangeEvent): void;
 }
@@ -48,6 +50,7 @@ export function useMapCamera({
   const isAnimated = !useReducedMotion() && isInteractive && isMeasured;
   // The state is a region, so that a change of size fits the same area again.
   const [region, setRegion] = useState(initialRegion);
+  const [isMoving, setIsMoving] = useState(false);
   // Several gesture events can arrive between two renders.
   const regionRef = useRef(region);
   const frameIdRef = useRef(0);
@@ -60,13 +63,17 @@ export function useMapCamera({
   const [controls, handle] = useMemo(() => {
     const getViewport = (): Viewport =>
       fitViewport(regionRef.current, inputsRef.current.size);
-    const reportRegion = (): void =>
+
+    function reportRegion(): void {
+      setIsMoving(false);
       inputsRef.current.onRegionChange?.(getVisibleRegion(getViewport()));
+    }
 
     function jumpToRegion(target: MapRegion): void {
       cancelAnimationFrame(frameIdRef.current);
       regionRef.current = target;
       setRegion(target);
+      setIsMoving(true);
     }
 
     function moveToRegion(target: MapRegion): void {
@@ -100,5 +107,5 @@ export function useMapCamera({
   useImperativeHandle(ref, () => handle, [handle]);
 
   const viewport = useMemo(() => fitViewport(region, size), [region, size]);
-  return { viewport, isMeasured, controls, onLayout };
+  return { viewport, isMeasured, isMoving, controls, onLayout };
 }

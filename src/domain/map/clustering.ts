@@ -11,6 +11,7 @@ import {
   convertPixelToWorld,
   fitViewport,
   getWorldSize,
+  getZoomLevel,
   MAX_ZOOM,
   type Point,
   projectToWorld,
@@ -19,9 +20,6 @@ import {
 
 /** At a whole zoom level; on screen it grows to twice this before the next. */
 export const CLUSTER_RADIUS_PIXELS = 68;
-
-/** A renderer that was sent to zoom 14 can report 13.999. */
-const ZOOM_TOLERANCE = 0.05;
 
 export interface Pin extends Coordinates {
   id: string;
@@ -39,10 +37,6 @@ export interface ClusterIndex<Item extends Pin> {
 
 interface ProjectedPin<Item> extends Point {
   pin: Item;
-}
-
-function getZoomLevel({ zoom }: Viewport): number {
-  return Math.floor(zoom + ZOOM_TOLERANCE);
 }
 
 /** Sorts by id, so that the groups do not depend on the order of `pins`. */

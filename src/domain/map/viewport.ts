@@ -24,6 +24,8 @@ export interface Viewport extends Size {
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 18;
 
+/** A renderer that was sent to zoom 14 can report 13.999. */
+const ZOOM_TOLERANCE = 0.05;
 const TILE_SIZE = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -45,7 +47,12 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
-export function getCentrePixel({ width, height }: Size): Point {
+/** Returns the whole zoom level at or below the viewport's zoom. */
+export function getZoomLevel({ zoom }: Viewport): number {
+  return Math.floor(zoom + ZOOM_TOLERANCE);
+}
+
+function getCentrePixel({ width, height }: Size): Point {
   return { x: width / 2, y: height / 2 };
 }
 
@@ -150,6 +157,18 @@ export function panViewport(viewport: Viewport, offset: Point): Viewport {
       x: clamp(viewport.centre.x - offset.x / worldSize, 0, 1),
       y: clamp(viewport.centre.y - offset.y / worldSize, 0, 1),
     },
+  };
+}
+
+/** Returns the pixels from the centre of `viewport` to that of `other`. */
+export function measureCentreOffset(
+  other: Viewport,
+  viewport: Viewport
+): Point {
+  const worldSize = getWorldSize(viewport.zoom);
+  return {
+    x: (other.centre.x - viewport.centre.x) * worldSize,
+    y: (other.centre.y - viewport.centre.y) * worldSize,
   };
 }
 

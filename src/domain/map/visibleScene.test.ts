@@ -63,6 +63,7 @@ describe('lines', () => {
   test.each([
     [12, []],
     [14, ['c']],
+    [14.999, ['a', 'b', 'c']],
     [15, ['a', 'b', 'c']],
   ])('at zoom %d they are drawn for %j', (zoom, expectedIds) => {
     const disruptions = [...NEIGHBOURS, buildClosure('c', 900)];

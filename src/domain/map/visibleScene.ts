@@ -3,7 +3,7 @@
 import { buildClusterIndex, type ClusterIndex } from './clustering';
 import { listItemsInView, type MapItem } from './mapItem';
 import type { MapMarker } from './mapScene';
-import type { Viewport } from './viewport';
+import { getZoomLevel, type Viewport } from './viewport';
 
 /** From this zoom a pin of its own also shows its line. */
 const MIN_PIN_LINE_ZOOM = 13;
@@ -79,7 +79,7 @@ export function buildVisibleScene(
 
   const hasLine = ({ id }: MapItem): boolean =>
     id === selectedId ||
-    viewport.zoom >=
+    getZoomLevel(viewport) >=
       (itemsByMarkerId.has(id) ? MIN_PIN_LINE_ZOOM : MIN_CLUSTERED_LINE_ZOOM);
   return {
     markers: entries.map(({ marker }) => marker),
