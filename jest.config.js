@@ -29,6 +29,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
   ],
+  setupFilesAfterEnv: ['./dev/testing/jestSetup.ts'],
   // Modules are transformed lazily inside the first test of a cold run.
   testTimeout: 180_000,
 };
