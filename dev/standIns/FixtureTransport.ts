@@ -7,6 +7,7 @@ import type {
   FeedResponse,
   FeedTransport,
 } from '../../src/services/feeds/feedTransport';
+import type { SqlReader } from '../../src/services/storage/sqlDatabase';
 import { ALL_FIXTURES } from '../fixtures/allFixtures';
 import type { FixtureMap, Scenario } from '../fixtures/fixture';
 
@@ -18,10 +19,12 @@ export class FixtureTransport implements FeedTransport {
   readonly sentRequests: (FeedRequest & { feedId: string })[] = [];
   private readonly scenario: Scenario;
   private readonly clock: Clock;
+  private readonly cityDatabase?: SqlReader;
 
-  constructor(scenario: Scenario, clock: Clock) {
+  constructor(scenario: Scenario, clock: Clock, cityDatabase?: SqlReader) {
     this.scenario = scenario;
     this.clock = clock;
+    this.cityDatabase = cityDatabase;
   }
 
   async send(feedId: string, request: FeedRequest): Promise<FeedResponse> {
@@ -33,8 +36,13 @@ export class FixtureTransport implements FeedTransport {
     if (!fixture || this.failingFeedIds.includes(feedId)) {
       throw new FeedError('network', `${feedId} is set to fail`);
     }
-    const { clock, scenario } = this;
-    const body = await fixture({ scenario, now: clock.now(), request });
+    const { cityDatabase, clock, scenario } = this;
+    const body = await fixture({
+      scenario,
+      now: clock.now(),
+      request,
+      cityDatabase,
+    });
     return {
       status: 200,
       body: typeof body === 'string' ? body : JSON.stringify(body),

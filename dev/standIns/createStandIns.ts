@@ -37,7 +37,11 @@ export function createStandIns({ scenario, ...members }: Options): StandIns {
   return {
     ...members,
     apiKeys: { transit: 'demo-transit-key', province: 'demo-province-key' },
-    feedTransport: new FixtureTransport(scenario, members.clock),
+    feedTransport: new FixtureTransport(
+      scenario,
+      members.clock,
+      members.cityDatabase
+    ),
     foregroundMonitor: new Emitter(),
     locationProvider: new FakeLocationProvider(),
     networkMonitor: new FakeNetworkMonitor(),
