@@ -51,10 +51,10 @@ test.each([
   expect(send.mock.calls[0][1].query).toEqual(expected);
 });
 
-test('a tenth provincial request in one minute is not sent', async () => {
+test('a provincial feed’s third request in one minute is not sent', async () => {
   const { fetchFeed, send } = createClient([], 'province');
   await Promise.allSettled(Array.from({ length: 12 }, fetchFeed));
-  expect(send).toHaveBeenCalledTimes(9);
+  expect(send).toHaveBeenCalledTimes(2);
 });
 
 test('provincial requests resume after a minute', async () => {
@@ -62,5 +62,5 @@ test('provincial requests resume after a minute', async () => {
   await Promise.allSettled(Array.from({ length: 9 }, fetchFeed));
   clock.advance(MINUTE_MS + 1);
   await fetchFeed();
-  expect(send).toHaveBeenCalledTimes(10);
+  expect(send).toHaveBeenCalledTimes(3);
 });

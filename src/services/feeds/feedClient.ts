@@ -10,7 +10,7 @@ import {
   type FeedTransport,
   MAX_RESPONSE_BYTES,
 } from './feedTransport';
-import { type ApiKeys, type ProviderId, PROVIDERS } from './providers';
+import { type ApiKeys, PROVIDERS } from './providers';
 
 export interface FeedClient {
   fetchFeed<Item extends FeedRecord, Params>(
@@ -56,21 +56,25 @@ export function createFeedClient({
   clock,
   feedTransport,
 }: FeedClientOptions): FeedClient {
-  const requestTimesByProvider = new Map<ProviderId, number[]>();
+  const requestTimesByScope = new Map<string, number[]>();
 
-  function countRequest(providerId: ProviderId): void {
+  function countRequest(feed: FeedIdentity): void {
+    const limit = PROVIDERS[feed.provider].requestLimit;
+    if (!limit) {
+      return;
+    }
     const now = clock.now();
-    const limit = PROVIDERS[providerId].maxRequestsPerMinute ?? Infinity;
-    const recentTimes = (requestTimesByProvider.get(providerId) ?? []).filter(
+    const scopeId = limit.scope === 'feed' ? feed.id : feed.provider;
+    const recentTimes = (requestTimesByScope.get(scopeId) ?? []).filter(
       time => Math.abs(now - time) <= MINUTE_MS
     );
-    if (recentTimes.length >= limit) {
+    if (recentTimes.length >= limit.perMinute) {
       throw new FeedError(
         'refused',
-        `Provider ${providerId} is limited to ${limit} requests per minute`
+        `${scopeId} is limited to ${limit.perMinute} requests per minute`
       );
     }
-    requestTimesByProvider.set(providerId, [...recentTimes, now]);
+    requestTimesByScope.set(scopeId, [...recentTimes, now]);
   }
 
   async function sendRequest(
@@ -78,7 +82,7 @@ export function createFeedClient({
     { url, query }: FeedRequest,
     signal: AbortSignal
   ): Promise<string> {
-    countRequest(feed.provider);
+    countRequest(feed);
     const { keyParameter } = PROVIDERS[feed.provider];
     const apiKey = apiKeys[feed.provider];
     const keyQuery = keyParameter && apiKey ? { [keyParameter]: apiKey } : {};

@@ -12,7 +12,7 @@ export interface Provider {
   /** The query parameter that carries the key, if the provider needs one. */
   keyParameter?: string;
   /** Kept below the provider's published limit. */
-  maxRequestsPerMinute?: number;
+  requestLimit?: { perMinute: number; scope: 'provider' | 'feed' };
 }
 
 export const PROVIDERS: Record<ProviderId, Provider> = {
@@ -28,7 +28,7 @@ export const PROVIDERS: Record<ProviderId, Provider> = {
       'Transit data provided by permission of Winnipeg Transit, a department of The City of Winnipeg, under the Open Data Commons PDDL 1.0.',
     licenceUrl: 'https://api.winnipegtransit.com/home/terms',
     keyParameter: 'api-key',
-    maxRequestsPerMinute: 90,
+    requestLimit: { perMinute: 90, scope: 'provider' },
   },
   weather: {
     name: 'Environment Canada',
@@ -42,7 +42,9 @@ export const PROVIDERS: Record<ProviderId, Provider> = {
     licenceUrl:
       'https://www.gov.mb.ca/asset_library/en/legal/OpenMB-Information-Data-Use-Licence.pdf',
     keyParameter: 'key',
-    maxRequestsPerMinute: 9,
+    // Four feeds share 10 a minute. Each has its own part, so that a failing
+    // feed cannot use up the others'.
+    requestLimit: { perMinute: 2, scope: 'feed' },
   },
 };
 
