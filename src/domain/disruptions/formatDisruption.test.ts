@@ -20,3 +20,12 @@ test('an end at midnight is written on the day that it ends', () => {
     'Thu, Jan 14 · 23:59'
   );
 });
+
+test('a delay promises no end time', () => {
+  const delay = {
+    type: 'transit_delay',
+    startAt: PAST,
+    endAt: '2027-01-11T07:20-05:00',
+  };
+  expect(formatTiming(delay, NOW)).toBe('Now');
+});

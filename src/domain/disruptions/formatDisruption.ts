@@ -56,9 +56,17 @@ export function formatFullEnd(endAt: IsoInstant | null, now: number): string {
 
 /** "Starts Wed", "to 15:00", "to Jan 14" or "No end date". */
 export function formatTiming(
-  { startAt, endAt }: Pick<Disruption, 'startAt' | 'endAt'>,
+  {
+    startAt,
+    endAt,
+    type,
+  }: Pick<Disruption, 'startAt' | 'endAt'> & Partial<Pick<Disruption, 'type'>>,
   now: number
 ): string {
+  // A delay's end is when its sample expires, not when the bus catches up.
+  if (type === 'transit_delay') {
+    return 'Now';
+  }
   const start = Date.parse(startAt);
   if (start > now) {
     return `Starts ${formatStart(start, now)}`;

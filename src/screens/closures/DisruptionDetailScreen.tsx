@@ -100,7 +100,9 @@ export function DisruptionDetailScreen({
             title={start > now ? 'Starts' : 'Started'}
             subtitle={joinDetails(formatDateTime(start, now), timeNote)}
           />
-          <ListRow title="Ends" subtitle={formatFullEnd(endAt, now)} />
+          {disruption.type !== 'transit_delay' && (
+            <ListRow title="Ends" subtitle={formatFullEnd(endAt, now)} />
+          )}
           {dailyHours && <ListRow title="Listed hours" subtitle={dailyHours} />}
           <ListRow
             title="Source"
