@@ -16,6 +16,8 @@ export interface EvidenceSource {
   isFetching: boolean;
   /** True when the last success does not answer the question in full. */
   isIncomplete: boolean;
+  /** Extends the hour, for a list that is refreshed less often by design. */
+  refreshIntervalMs?: number;
 }
 
 export interface Evidence {
@@ -36,10 +38,11 @@ export function isWithinAge(
 }
 
 export function isSourceCurrent(source: EvidenceSource, now: number): boolean {
+  const maxAgeMs = Math.max(MAX_EVIDENCE_AGE_MS, source.refreshIntervalMs ?? 0);
   return (
     source.fetchedAt !== null &&
     !source.isIncomplete &&
-    isWithinAge(source.fetchedAt, MAX_EVIDENCE_AGE_MS, now)
+    isWithinAge(source.fetchedAt, maxAgeMs, now)
   );
 }
 

@@ -78,6 +78,7 @@ export function useFeed<Item extends FeedRecord, Params>(
   return useMemo(
     () => ({
       label: feed.label,
+      refreshIntervalMs: feed.minRefreshIntervalMs,
       status,
       isFetching,
       records: snapshot?.records ?? NO_RECORDS,
@@ -85,6 +86,6 @@ export function useFeed<Item extends FeedRecord, Params>(
       firstSeenAtById: snapshot?.firstSeenAtById ?? NO_FIRST_SEEN_TIMES,
       isIncomplete: snapshot?.isDamaged ?? false,
     }),
-    [feed.label, isFetching, snapshot, status]
+    [feed, isFetching, snapshot, status]
   );
 }

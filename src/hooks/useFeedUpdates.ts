@@ -57,6 +57,7 @@ export function useFeedUpdates(): FeedUpdate[] {
       feedId: feed.id,
       providerId: feed.provider,
       label: feed.label,
+      refreshIntervalMs: feed.minRefreshIntervalMs,
       status: isProviderAvailable(feed.provider, apiKeys)
         ? getFeedStatus(queries)
         : 'unavailable',

@@ -24,39 +24,36 @@ export function CameraList({ title, selectCameras }: Props): ReactElement {
   const navigation = useNavigation();
   const feed = useFeed(camerasFeed);
   const cameras = selectCameras(feed.records);
-  const rows = (
-    <RowGroup>
-      {cameras.map(({ item: camera, distanceMetres }) => (
-        <ListRow
-          key={camera.id}
-          leading={<IconTile icon={Cctv} tone="accent" />}
-          title={camera.name}
-          subtitle={
-            distanceMetres === null
-              ? undefined
-              : `${formatDistance(distanceMetres)} from downtown`
-          }
-          hasChevron
-          onPress={() => navigation.navigate('Camera', { cameraId: camera.id })}
-        />
-      ))}
-      {cameras.length === 0 && (
-        <ListRow
-          leading={<IconTile icon={Cctv} />}
-          title="No cameras listed here"
-        />
-      )}
-    </RowGroup>
-  );
   return (
     <Section title={title}>
       <Card>
-        {/* The list is kept for a day, so its age alone is not a problem. */}
-        {feed.status === 'ready' ? (
-          rows
-        ) : (
-          <FeedContent feed={feed}>{rows}</FeedContent>
-        )}
+        <FeedContent feed={feed}>
+          {' '}
+          <RowGroup>
+            {cameras.map(({ item: camera, distanceMetres }) => (
+              <ListRow
+                key={camera.id}
+                leading={<IconTile icon={Cctv} tone="accent" />}
+                title={camera.name}
+                subtitle={
+                  distanceMetres === null
+                    ? undefined
+                    : `${formatDistance(distanceMetres)} from downtown`
+                }
+                hasChevron
+                onPress={() =>
+                  navigation.navigate('Camera', { cameraId: camera.id })
+                }
+              />
+            ))}
+            {cameras.length === 0 && (
+              <ListRow
+                leading={<IconTile icon={Cctv} />}
+                title="No cameras listed here"
+              />
+            )}
+          </RowGroup>
+        </FeedContent>
       </Card>
     </Section>
   );
