@@ -117,13 +117,18 @@ export function scanCommute(
   return sortBy(items, item => item.approach?.alongMetres ?? Infinity);
 }
 
-/** Keeps the `count` items that matter most, still in travel order. */
-export function selectKeyItems(items: ScanItem[], count: number): ScanItem[] {
-  const keyItems = sortBy(
+/** Puts items on the route first, then the more severe, then the nearer. */
+export function sortByImportance(items: ScanItem[]): ScanItem[] {
+  return sortBy(
     items,
     item => !item.isOnRoute,
     item => -item.disruption.severity,
     item => item.approach?.distanceMetres
-  ).slice(0, count);
+  );
+}
+
+/** Keeps the `count` items that matter most, still in travel order. */
+export function selectKeyItems(items: ScanItem[], count: number): ScanItem[] {
+  const keyItems = sortByImportance(items).slice(0, count);
   return items.filter(item => keyItems.includes(item));
 }

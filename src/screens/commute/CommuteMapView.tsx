@@ -5,7 +5,7 @@ import { toDisruptionLines } from '../../components/map/disruptionLines';
 import { FittedMap } from '../../components/map/FittedMap';
 import {
   type ScanItem,
-  selectKeyItems,
+  sortByImportance,
 } from '../../domain/commutes/scanCommute';
 import { getDisruptionKind } from '../../domain/disruptions/disruptionMarker';
 import { toCoordinates } from '../../domain/geometry/coordinates';
@@ -20,7 +20,6 @@ export const SMALL_MAP_HEIGHT = 180;
 /** The least distance between two pins, as a share of the distance between the ends. */
 const SMALL_MAP_PIN_SPACING = 0.25;
 const FULL_MAP_PIN_SPACING = 0.08;
-const MAX_PIN_COUNT = 12;
 
 interface Props {
   scan: CommuteScan;
@@ -66,7 +65,7 @@ export function CommuteMapView({
     ? [{ id: 'detour', coordinates: detour.line, color: clear.text }]
     : [];
   // Pins and lesser closures would hide the way around, so it is drawn alone.
-  const pinnedItems = detour?.line ? [] : selectKeyItems(items, MAX_PIN_COUNT);
+  const pinnedItems = detour?.line ? [] : sortByImportance(items);
   const closures = detour?.line
     ? detour.closures
     : items

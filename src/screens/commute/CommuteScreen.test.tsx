@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDemoStreetSection } from '../../../dev/demoCity/demoStreets';
 import { buildAdvisoriesBody } from '../../../dev/fixtures/advisoryFixtures';
 import { buildClosureRow } from '../../../dev/fixtures/closureRow';
+import { buildTrafficEventRow } from '../../../dev/fixtures/provinceRows';
 import { buildStatusBody } from '../../../dev/fixtures/transitFixtures';
 import {
   buildCommute,
@@ -93,6 +94,20 @@ test('a long list expands on request', async () => {
   expect(screen.getAllByText('On route')).toHaveLength(3);
   await press('Show all 6');
   expect(screen.getAllByText('On route')).toHaveLength(6);
+});
+
+test('a provincial item brings its licence attribution', async () => {
+  const position = [GYM.lon, GYM.lat];
+  await openScan({
+    ...RIDE,
+    commutes: [buildCommute({ mode: 'driver' })],
+    fixtures: {
+      'province-events': ({ now }) => [buildTrafficEventRow(now, { position })],
+    },
+  });
+  expect(
+    screen.getByRole('link', { name: /Government of Manitoba/ })
+  ).toBeOnTheScreen();
 });
 
 test('tapping a commute opens the Trip Planner filled in', async () => {

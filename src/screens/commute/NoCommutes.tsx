@@ -87,8 +87,8 @@ export function NoCommutes({ onAdd }: Props): ReactElement {
           Know before you go
         </AppText>
         <AppText tone="muted" isCentered style={styles.message}>
-          Save a trip you make often, and see the closures and detours within
-          300 m of it.
+          Save a trip you make often, and see the closures and detours along the
+          way.
         </AppText>
         <Button icon={Plus} label="Add a commute" onPress={onAdd} />
       </View>

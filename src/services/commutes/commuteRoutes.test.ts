@@ -53,3 +53,16 @@ test('the way around one closure does not use another', async () => {
   ]);
   expect(runsAlongClosure(line, FURBY)).toBe(false);
 });
+
+test('there is no way around to an address deep inside a closure', async () => {
+  const closure = buildClosure(
+    'st-marys',
+    "St Mary's Rd",
+    'Dakota St',
+    'Abinojii Mikanah'
+  );
+  const trip = { ...TRIP, destination: { lat: 49.829, lon: -97.1133 } };
+  expect(
+    await findDetourLine(await loadDemoCity(), trip, [closure])
+  ).toBeNull();
+});

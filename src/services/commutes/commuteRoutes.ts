@@ -7,6 +7,7 @@ import {
 } from '../../domain/commutes/fullClosures';
 import type { Disruption } from '../../domain/disruptions/disruption';
 import { type LonLat, toLonLat } from '../../domain/geometry/coordinates';
+import { cityRuler } from '../../domain/geometry/distance';
 import { encodePolyline } from '../../domain/geometry/polyline';
 import type { RouteRequest } from '../../domain/routing/searchStreets';
 import {
@@ -18,7 +19,10 @@ import { findRoute } from '../cityDatabase/findRoute';
 import { buildItineraryLines } from '../cityDatabase/itineraryLines';
 import type { SqlReader } from '../storage/sqlDatabase';
 
-export type StreetTrip = Omit<RouteRequest, 'blockedLines'>;
+/** About one block: the walk from the next street to an address on a closed one. */
+const MAX_ADDED_OFF_STREET_METRES = 150;
+
+type StreetTrip = Omit<RouteRequest, 'blockedLines'>;
 
 async function findLine(
   cityDatabase: SqlReader,
@@ -55,19 +59,34 @@ export async function findLikelyRoute(
   );
 }
 
+/** Measures the straight links that join the trip's ends to the streets. */
+function measureOffStreet(line: LonLat[]): number {
+  return (
+    cityRuler.lineDistance(line.slice(0, 2)) +
+    cityRuler.lineDistance(line.slice(-2))
+  );
+}
+
 /**
  * Returns a line that uses none of `closures`, or null. There is none when the
- * trip starts or ends inside a closure and has to follow it to an open street.
+ * trip starts or ends so deep in a closure that no open street is close by.
  */
 export async function findDetourLine(
   cityDatabase: SqlReader,
   trip: StreetTrip,
   closures: Disruption[]
 ): Promise<LonLat[] | null> {
+  const directLine = await findLine(cityDatabase, trip, []);
   const line = await findLine(cityDatabase, trip, closures);
-  return line && !closures.some(closure => runsAlongClosure(line, closure))
-    ? line
-    : null;
+  if (!directLine || !line) {
+    return null;
+  }
+  const addedOffStreetMetres =
+    measureOffStreet(line) - measureOffStreet(directLine);
+  const usesClosure = closures.some(closure => runsAlongClosure(line, closure));
+  return usesClosure || addedOffStreetMetres > MAX_ADDED_OFF_STREET_METRES
+    ? null
+    : line;
 }
 
 export async function buildTransitRoute(
