@@ -1,5 +1,6 @@
 // The five tabs.
 
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Construction from 'lucide-react-native/icons/construction';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -11,13 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { useTheme } from '../context/ThemeContext';
 import { ClosuresScreen } from '../screens/closures/ClosuresScreen';
+import { CollectionScreen } from '../screens/collection/CollectionScreen';
+import { CommuteScreen } from '../screens/commute/CommuteScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { Tabs } from './navigators';
-import { commuteTab } from './routes/commuteRoutes';
-import { mapTab } from './routes/mapRoutes';
-import { collectionTab } from './routes/settingsRoutes';
 import { ScreenBoundary } from './ScreenBoundary';
 import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -56,9 +58,9 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Closures" component={ClosuresScreen} />
-      {mapTab}
-      {commuteTab}
-      {collectionTab}
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Commute" component={CommuteScreen} />
+      <Tabs.Screen name="Collection" component={CollectionScreen} />
     </Tabs.Navigator>
   );
 }

@@ -4,12 +4,9 @@ import type {
   NavigatorScreenParams,
   RouteProp,
 } from '@react-navigation/native';
-import type { CommuteParamList } from './routes/commuteRoutes';
-import type { MapParamList } from './routes/mapRoutes';
-import type { PlacesParamList } from './routes/placesRoutes';
-import type { ProvinceParamList } from './routes/provinceRoutes';
-import type { SettingsParamList } from './routes/settingsRoutes';
-import type { TransitParamList } from './routes/transitRoutes';
+import type { Coordinates } from '../domain/geometry/coordinates';
+import type { GazetteerResult, NamedPoint } from '../domain/places/place';
+import type { TripEnds } from '../domain/transit/itinerary';
 
 export type TabParamList = {
   Today: undefined;
@@ -27,12 +24,43 @@ export type RootStackParamList = {
   AirQuality: undefined;
   Parking: undefined;
   DisruptionDetail: { disruptionId: string };
-} & CommuteParamList &
-  MapParamList &
-  PlacesParamList &
-  ProvinceParamList &
-  SettingsParamList &
-  TransitParamList;
+
+  Places: undefined;
+  /** Search, then name the result. `isHome` also makes it the home. */
+  AddPlace: { isHome?: boolean } | undefined;
+  /** Edits `placeId`, or saves a point on the map or AddPlace's result. */
+  PlaceForm: (
+    | { placeId: string }
+    | { point: Coordinates }
+    | { searchResult: GazetteerResult; isHome: boolean }
+  ) & {
+    /** Set by ChangeAddress when it returns to the form. */
+    changedAddress?: GazetteerResult;
+  };
+  ChangeAddress: undefined;
+
+  /** Edits `commuteId`, or adds a commute. */
+  CommuteForm: { commuteId: string } | undefined;
+  CommuteMap: { commuteId: string };
+
+  Transit: undefined;
+  SavedRoutes: undefined;
+  /** An omitted `origin` is the device's position or home; null is empty. */
+  TripPlanner:
+    { origin?: NamedPoint | null; destination?: NamedPoint | null } | undefined;
+  /** Chooses one end of the planner's trip. */
+  TripEnd: { end: keyof TripEnds };
+
+  Highways: undefined;
+  Highway: { corridorId: string };
+  Camera: { cameraId: string };
+  Events: undefined;
+  KidsActivities: undefined;
+  PoliceNews: undefined;
+
+  Settings: undefined;
+  DataSources: undefined;
+};
 
 export interface StackScreenProps<Name extends keyof RootStackParamList> {
   route: RouteProp<RootStackParamList, Name>;

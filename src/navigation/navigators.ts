@@ -1,8 +1,0 @@
-// The typed stack and tab navigators.
-
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { RootStackParamList, TabParamList } from './types';
-
-export const Stack = createNativeStackNavigator<RootStackParamList>();
-export const Tabs = createBottomTabNavigator<TabParamList>();
