@@ -85,6 +85,8 @@ export function ControlPanel({ preview }: Props): ReactElement {
       ))}
       <details>
         <summary>Failing feeds (on the next refresh)</summary>
+        <button onClick={() => changeSetting('fail', 'all')}>Fail all</button>
+        <button onClick={() => changeSetting('fail', '')}>Fail none</button>
         {Object.keys(fixtures).map(feedId => (
           <label key={feedId}>
             {feedId}

@@ -15,11 +15,11 @@ import {
 } from '../server/previewData.mts';
 import { createLiveTransport } from '../standIns/createLiveTransport';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
-import { buildDemoResident, seedUserData } from '../standIns/seedUserData';
 import { wrapSqlJsDatabase } from '../standIns/sqlJsDatabase';
 import { browserConfirmationDialog, browserLinkOpener } from './browserDialogs';
 import { type PreviewSettings, resolvePosition } from './previewSettings';
 import { openPreviewStorage } from './previewStorage';
+import { seedProfile } from './seedProfile';
 
 export interface Preview {
   dependencies: AppDependencies;
@@ -31,22 +31,6 @@ export interface Preview {
 async function fetchBuiltCity(sqlJs: SqlJsStatic): Promise<SqlReader> {
   const bytes = await (await fetch(CITY_DATABASE_PATH)).arrayBuffer();
   return wrapSqlJsDatabase(new sqlJs.Database(new Uint8Array(bytes)));
-}
-
-async function seedProfile(
-  { cityDatabase, userDatabase }: StandIns,
-  { mode, profile }: PreviewSettings
-): Promise<void> {
-  const seed =
-    profile === 'resident' ? await buildDemoResident(cityDatabase) : {};
-  await seedUserData(userDatabase, {
-    ...seed,
-    preferences: {
-      ...seed.preferences,
-      onboarded: profile !== 'new',
-      travelMode: mode,
-    },
-  });
 }
 
 /** Applies the settings that can change while the app runs. */
@@ -84,7 +68,7 @@ export async function createPreview(
   const storage = await openPreviewStorage(sqlJs, {
     timelineKey: [settings.scenario, startAt, isBuiltCity].join(),
     startInstant: isLive ? Date.now() : Date.parse(startAt),
-    isReset: settings.profile !== undefined,
+    profile: settings.profile,
   });
 
   const standIns = createStandIns({ scenario, cityDatabase, ...storage });

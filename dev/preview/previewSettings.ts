@@ -47,8 +47,10 @@ const settingsSchema = z.object({
   latency: z.coerce.number().default(200),
   /** Overrides the scenario's clock. */
   now: z.iso.datetime({ offset: true }).optional(),
-  /** Replaces the stored data on load: none, a bare user, or the resident. */
-  profile: z.enum(['new', 'onboarded', 'resident']).optional(),
+  /** Replaces the stored data on load. */
+  profile: z
+    .enum(['new', 'onboarded', 'resident', 'long-labels', 'unreadable'])
+    .optional(),
   /** The travel mode of `profile`. */
   mode: z.enum(TRAVEL_MODES).default('driver'),
 });

@@ -1,0 +1,41 @@
+// Collection, Settings and Data sources.
+
+import { openTab, press } from '../support/steps';
+import { buildFeedStates, type ScreenState } from './screenState';
+
+const toCollection = [openTab('Collection')];
+const toSettings = [press('Settings')];
+const toDataSources = [...toSettings, press(/^Data sources/)];
+
+export const SETTINGS_STATES: ScreenState[] = [
+  ...buildFeedStates('collection', toCollection, 'notifications=granted'),
+  { name: 'collection.summer', query: 'scenario=summer', steps: toCollection },
+  {
+    name: 'collection.holiday',
+    query: 'now=2027-12-27T13:00:00Z',
+    steps: toCollection,
+  },
+  { name: 'collection.empty', query: 'profile=onboarded', steps: toCollection },
+  {
+    name: 'collection.denied',
+    query: 'notifications=denied',
+    steps: toCollection,
+  },
+  {
+    name: 'collection.longest',
+    query: 'profile=long-labels',
+    steps: toCollection,
+  },
+  { name: 'reminder-time', steps: [...toCollection, press(/^Reminder time/)] },
+
+  { name: 'settings', steps: toSettings },
+  { name: 'settings.empty', query: 'profile=onboarded', steps: toSettings },
+  {
+    name: 'settings.denied',
+    query: 'location=denied&notifications=denied',
+    steps: toSettings,
+  },
+  { name: 'data-sources', steps: toDataSources },
+  { name: 'data-sources.failed', query: 'fail=all', steps: toDataSources },
+  { name: 'data-sources.no-key', query: 'keys=missing', steps: toDataSources },
+];
