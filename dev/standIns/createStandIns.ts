@@ -48,6 +48,8 @@ export function createStandIns({ scenario, ...members }: Options): StandIns {
     reminderScheduler: new FakeReminderScheduler(members.clock),
     MapRenderer: PreviewMapRenderer,
     DateTimePicker: PreviewDateTimePicker,
+    // The preview draws its dialogs and pickers itself.
+    setNativeAppearance: () => undefined,
     useFontScale: () => 1,
   };
 }

@@ -5,7 +5,8 @@ import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { press } from '../../dev/testing/renderApp';
-import { ThemeProvider } from '../context/ThemeContext';
+import { ThemeContext } from '../context/ThemeContext';
+import { lightTheme } from '../theme/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -32,11 +33,11 @@ beforeEach(async () => {
   render(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={METRICS}>
-        <ThemeProvider appearance="light">
+        <ThemeContext value={lightTheme}>
           <BottomSheetModalProvider>
             <SheetOpener />
           </BottomSheetModalProvider>
-        </ThemeProvider>
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,11 @@
 // Resolves the appearance preference and the system setting to a theme.
 
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import type { Appearance } from '../domain/preferences';
 import { darkTheme, lightTheme, type Theme } from '../theme/theme';
 import { createRequiredContext } from './createRequiredContext';
+import { useDependencies } from './DependenciesContext';
 
 /** Provide `darkTheme` directly to keep a subtree dark, as over the map. */
 export const [ThemeContext, useTheme] =
@@ -16,6 +17,11 @@ interface Props {
 }
 
 export function ThemeProvider({ appearance, children }: Props): ReactElement {
+  const { setNativeAppearance } = useDependencies();
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
+
   const systemScheme = useColorScheme();
   const isDark =
     (appearance === 'system' ? systemScheme : appearance) === 'dark';

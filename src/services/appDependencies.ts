@@ -4,6 +4,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { Coordinates } from '../domain/geometry/coordinates';
 import type { MapLine, MapMarker, MapRegion } from '../domain/map/mapScene';
+import type { Appearance } from '../domain/preferences';
 import type { CalendarDate, ClockTime } from '../domain/time/winnipegTime';
 import type { FeedTransport } from './feeds/feedTransport';
 import type { ApiKeys } from './feeds/providers';
@@ -121,6 +122,8 @@ export interface AppDependencies {
   MapRenderer: ComponentType<MapRendererProps>;
   /** An inline control, for use inside a sheet. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Makes native alerts, keyboards and pickers follow `appearance`. */
+  setNativeAppearance(appearance: Appearance): void;
   /** Returns the system text size setting, where 1 is the default. */
   useFontScale(): number;
 }

@@ -18,6 +18,7 @@ import { foregroundMonitor } from './foregroundMonitor';
 import { linkOpener } from './linkOpener';
 import { createLocationProvider } from './locationProvider';
 import { createMapRenderer } from './map/createMapRenderer';
+import { setNativeAppearance } from './nativeAppearance';
 import { createNetworkMonitor } from './networkMonitor';
 import { createReminderScheduler } from './reminderScheduler';
 import { systemClock } from './systemClock';
@@ -45,6 +46,7 @@ export function createDeviceDependencies(): AppDependencies {
     linkOpener,
     MapRenderer: createMapRenderer(GOOGLE_MAPS_API_KEY),
     DateTimePicker,
+    setNativeAppearance,
     useFontScale,
   };
 }
