@@ -39,9 +39,16 @@ const ROWS: [name: string, address: string, ...aliases: string[]][] = [
   ['The Leaf', '145 THE LEAF WAY'],
   ['FortWhyte Alive', '1961 MCCREARY RD'],
   ['Royal Canadian Mint', '520 LAGIMODIERE BLVD'],
+  ['Club Regent Casino', '1425 REGENT AVE W'],
+  ['McPhillips Station Casino', '484 MCPHILLIPS ST'],
   // Government
   ['City Hall', '510 MAIN ST', 'Winnipeg City Hall'],
-  ['Manitoba Legislative Building', '450 BROADWAY', 'Manitoba Legislature'],
+  [
+    'Manitoba Legislative Building',
+    '450 BROADWAY',
+    'Manitoba Legislature',
+    'Leg Building',
+  ],
   ['Millennium Library', '251 DONALD ST'],
   // Universities and colleges
   ['University of Manitoba', '66 CHANCELLORS CIR', 'U of M', 'UManitoba'],
@@ -73,17 +80,27 @@ const ROWS: [name: string, address: string, ...aliases: string[]][] = [
     'HSC Hospital',
   ],
   ["Children's Hospital", '840 SHERBROOK ST'],
+  ["Women's Hospital", '665 WILLIAM AVE'],
+  ['CancerCare Manitoba', '675 MCDERMOT AVE'],
   [
     'St. Boniface Hospital',
     '409 TACHE AVE',
     'Hôpital Saint-Boniface',
     'St Boniface General Hospital',
+    'St B Hospital',
   ],
   ['Grace Hospital', '300 BOOTH DR'],
-  ['Victoria Hospital', '2340 PEMBINA HWY', 'Victoria General Hospital'],
+  [
+    'Victoria Hospital',
+    '2340 PEMBINA HWY',
+    'Victoria General Hospital',
+    'Vic Hospital',
+  ],
   ['Seven Oaks Hospital', '2300 MCPHILLIPS ST', 'Seven Oaks General Hospital'],
   ['Concordia Hospital', '1095 CONCORDIA AVE'],
   ['Misericordia Health Centre', '99 CORNISH AVE', 'Misericordia Hospital'],
+  ['Deer Lodge Centre', '2109 PORTAGE AVE'],
+  ['Riverview Health Centre', '1 MORLEY AVE'],
   // Malls
   [
     'CF Polo Park',
@@ -98,11 +115,15 @@ const ROWS: [name: string, address: string, ...aliases: string[]][] = [
     'St Vital Mall',
     'St Vital Shopping Centre',
   ],
-  ['Kildonan Place', '1555 REGENT AVE W', 'Kildonan Place Mall'],
+  ['Kildonan Place', '1555 REGENT AVE W', 'Kildonan Place Mall', 'KP Mall'],
   ['Garden City Shopping Centre', '2305 MCPHILLIPS ST', 'Garden City Mall'],
   ['Grant Park Shopping Centre', '1120 GRANT AVE', 'Grant Park Mall'],
   ['Outlet Collection Winnipeg', '555 STERLING LYON PKY', 'Outlet Mall'],
   ['Portage Place', '393 PORTAGE AVE'],
+  ['Cityplace', '333 ST MARY AVE'],
+  ['Winnipeg Square', '360 MAIN ST'],
+  ['True North Square', '242 HARGRAVE ST'],
+  ['IKEA', '500 STERLING LYON PKY'],
   // Travel
   [
     'Winnipeg Richardson International Airport',
@@ -112,7 +133,7 @@ const ROWS: [name: string, address: string, ...aliases: string[]][] = [
     'YWG',
     'Aéroport',
   ],
-  ['Union Station', '123 MAIN ST', 'VIA Rail Station'],
+  ['Union Station', '123 MAIN ST', 'VIA Rail Station', 'Train Station'],
 ];
 
 export const LANDMARKS: SourceLandmark[] = ROWS.map(

@@ -1,4 +1,5 @@
-// The named things that search finds: streets, landmarks and neighbourhoods.
+// The named things that search finds: streets, landmarks, neighbourhoods and
+// transit stations.
 
 import groupBy from 'lodash-es/groupBy';
 import { splitWords } from '../../../src/domain/gazetteer/words';
@@ -6,8 +7,10 @@ import {
   type Coordinates,
   toCoordinates,
 } from '../../../src/domain/geometry/coordinates';
+import type { TransitStop } from '../../../src/domain/transit/transitNetwork';
 import type { EntryKind } from '../../../src/services/cityDatabase/nameMatches';
-import type { SourceLandmark } from '../citySource';
+import { ALIASES } from '../aliases';
+import type { CitySource, SourceLandmark } from '../citySource';
 import {
   computeCentroid,
   findCentralPoint,
@@ -31,18 +34,17 @@ export interface Entry {
 
 // Prominence is on the scale of a street's address count.
 const ARTERIAL_SEGMENT_PROMINENCE = 10;
+const STATION_PROMINENCE = 200;
 const NEIGHBOURHOOD_PROMINENCE = 300;
 const LANDMARK_PROMINENCE = 1500;
 
-// Former and informal names, by the City's name for a street or neighbourhood.
-const ALIASES = new Map([
-  ['Abinojii Mikanah', ['Bishop Grandin']],
-  ['Portage & Main', ['Downtown']],
-  ['River-Osborne', ['Osborne Village']],
-]);
+// The stop "Northbound Southwest Transitway at Harkness Station".
+const STATION_STOP_NAME = / at ([^(]+ (?:Station|Junction))$/;
 
 function listAliasWords(label: string): string[][] {
-  return (ALIASES.get(label) ?? []).map(splitWords);
+  return Object.entries(ALIASES)
+    .filter(([, labels]) => labels.includes(label))
+    .map(([alias]) => splitWords(alias));
 }
 
 function toStreetEntry(street: Street): Entry {
@@ -114,14 +116,32 @@ function collectNeighbourhoodEntries(streets: Street[]): Entry[] {
   );
 }
 
+function collectStationEntries(stops: TransitStop[]): Entry[] {
+  const platforms = stops.flatMap(stop => {
+    const station = STATION_STOP_NAME.exec(stop.name)?.[1];
+    return station ? { ...stop, station } : [];
+  });
+  return Object.entries(groupBy(platforms, 'station')).map(
+    ([name, members]) => ({
+      kind: 'stop',
+      label: name,
+      detail: 'Transit station',
+      point: computeCentroid(members),
+      prominence: STATION_PROMINENCE,
+      names: [splitWords(name), ...listAliasWords(name)],
+    })
+  );
+}
+
 /** Streets come first, so that an entry's index plus 1 is its street's id. */
 export function collectEntries(
   streets: Street[],
-  landmarks: SourceLandmark[]
+  { landmarks, transit }: CitySource
 ): Entry[] {
   return [
     ...streets.map(toStreetEntry),
     ...landmarks.map(landmark => toLandmarkEntry(landmark, streets)),
     ...collectNeighbourhoodEntries(streets),
+    ...collectStationEntries(transit.stops),
   ];
 }

@@ -22,6 +22,7 @@ const SYNONYMS = [
   ['fort', 'ft'],
   ['point', 'pt', 'pointe'],
   ['centre', 'center', 'ctr'],
+  ['university', 'univ'],
   ['pth', 'highway', 'hwy'],
   ['north', 'n'],
   ['south', 's'],

@@ -111,7 +111,7 @@ export function writeGazetteerTables(
   source: CitySource
 ): void {
   const streets = collectStreets(source.addresses, source.segments);
-  const entries = collectEntries(streets, source.landmarks);
+  const entries = collectEntries(streets, source);
   database.run(SCHEMA);
   insertRows(database, 'entries', entries.map(toEntryRow));
   insertRows(database, 'search_keys', entries.flatMap(toSearchKeyRows));

@@ -1,8 +1,11 @@
 // Splits typed text into a civic number, name words and locality words.
 
+import range from 'lodash-es/range';
 import { foldText, splitWords } from './words';
 
 export const MAX_QUERY_LENGTH = 200;
+// Each division of the words costs several statements.
+const MAX_STREET_PAIR_WORD_COUNT = 4;
 
 export interface AddressQuery {
   streetNumber: number | null;
@@ -20,6 +23,14 @@ const UNIT =
 // The unit of "10-138 Regis Dr", "5B 1975 Corydon Ave" or "B-12 Main St".
 const LEADING_UNIT =
   /^(?:[a-z]{0,2} ?\d+[a-z]?[\s,/-]+|[a-z\d]{1,6} ?- ?){1,2}(?=\d+[a-z]?\b)/;
+// "Bsmt 226 Yale Ave", "2nd floor, 510 Main St" and "No. 510 Main St".
+const WORDS_BEFORE_NUMBER =
+  /^(?:(?:basement|bsmt|upper|lower|rear|front|no|number)|\w+ (?:floor|flr|etage))[\s.,-]+(?=\d)/;
+// The City writes "100 block of Main St" in its notices.
+const BLOCK = /^(\d+) block(?: of)? /;
+// "Corner of", and the direction of travel that starts the name of a stop.
+const WORDS_BEFORE_INTERSECTION =
+  /^\s*(?:(?:corner|intersection)(?: of)?|coin|angle|(?:north|south|east|west)bound|[nsew]b)\s/;
 // The fraction of "12 1/2" is replaced by this before a unit is looked for.
 const HALF = '½';
 const LEADING_NUMBER =
@@ -34,10 +45,9 @@ function removeUnit(text: string): string {
   const remainder = text.replace(UNIT, ' ');
   // In "#510 Main St" the sign marks the civic number.
   const isCivicNumber = /^\s*#/.test(text) && !/\d/.test(remainder);
-  return trimPunctuation(isCivicNumber ? text : remainder).replace(
-    LEADING_UNIT,
-    ''
-  );
+  return trimPunctuation(isCivicNumber ? text : remainder)
+    .replace(WORDS_BEFORE_NUMBER, '')
+    .replace(LEADING_UNIT, '');
 }
 
 function cleanText(text: string): string {
@@ -47,6 +57,7 @@ function cleanText(text: string): string {
     .replace(/[‐-―−]/g, '-')
     .replace(/(\d)[ -]1\/2(?!\d)/, `$1${HALF}`)
     .replace(/\b(\d),(\d{3})\b/, '$1$2')
+    .replace(BLOCK, '$1 ')
     .replace(POSTAL_CODE, ' ');
   // A pasted address can start with the name of a business or a person.
   const withoutAddressee = folded.replace(/^[^\d,]+,\s*(?=\d.*[a-z]{3})/, '');
@@ -71,12 +82,26 @@ export function parseIntersectionQuery(
   text: string
 ): [AddressQuery, AddressQuery] | null {
   const [first, second] = foldText(text)
-    .replace(/^\s*(?:corner|intersection) of\b/, '')
-    .split(/[&@+/]|\s(?:and|at|et|x)(?:\s|$)/)
+    .replace(WORDS_BEFORE_INTERSECTION, '')
+    .split(/[&@+/]|\s(?:and|at|near|et|x)(?:\s|$)/)
     .map(parseAddressQuery);
   return first?.words.length && first.streetNumber === null && second
     ? [first, second]
     : null;
+}
+
+/** Returns each way to read "Corydon Stafford" as the names of two streets. */
+export function listStreetPairs(
+  query: AddressQuery
+): [AddressQuery, AddressQuery][] {
+  const { words } = query;
+  if (words.length > MAX_STREET_PAIR_WORD_COUNT) {
+    return [];
+  }
+  return range(1, words.length, 1).map(index => [
+    { ...query, words: words.slice(0, index) },
+    { ...query, words: words.slice(index) },
+  ]);
 }
 
 /** Returns the digits of "10625", "#10625" or "stop 10625", or null. */

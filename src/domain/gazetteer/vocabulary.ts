@@ -30,7 +30,7 @@ export const STREET_TYPES = buildVocabulary([
   'gdn garden jardin',
   'gdns gardens jardins',
   'grove gr gv grv',
-  'hwy hw hy highway route autoroute',
+  'hwy hw hy hiway highway route autoroute',
   'key',
   'lane ln ruelle allee',
   'link',

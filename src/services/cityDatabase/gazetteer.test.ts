@@ -49,6 +49,10 @@ describe('addresses', () => {
     ['510A Main St', '510A Main St'],
     ['510 a main st', '510A Main St'],
     ['510½ Main St', '510 1/2 Main St'],
+    ['Bsmt - 510 Main St', '510 Main St'],
+    ['2nd floor 510 Main St', '510 Main St'],
+    ['No. 510 Main St', '510 Main St'],
+    ['600 block of Main', '600 Main St'],
     ['510 Mainst', '510 Main St'],
     ['510 Main Stret', '510 Main St'],
     ['226 Yale, Kern Park', '226 Yale Ave E'],
@@ -138,6 +142,9 @@ describe('names', () => {
     ['Stop #106', 'stop', 'Northbound Main'],
     ['Portage and Main', 'intersection', 'Portage Ave & Main St'],
     ['main st @ portge, Winnipeg', 'intersection', 'Main St & Portage Ave'],
+    ['main portage', 'intersection', 'Main St & Portage Ave'],
+    ['Northbound Main at Portage', 'intersection', 'Main St & Portage Ave'],
+    ['coin Portage et Main', 'intersection', 'Portage Ave & Main St'],
     ['portage &', 'intersection', 'Portage Ave & Main St'],
   ])('"%s" finds the %s %s first', async (query, kind, label) => {
     const [result] = await searchGazetteer(database, query);
@@ -152,6 +159,32 @@ describe('names', () => {
       detail: '300 Portage Ave',
       civicAddress: { civicNumber: '300', streetName: 'PORTAGE AVE' },
     });
+  });
+
+  test('the platforms of a station give one result', async () => {
+    const stops = ['Northbound', 'Southbound'].map((direction, index) => ({
+      id: `1000${index}`,
+      name: `${direction} Transitway at Harkness Station`,
+      lat: 49.88,
+      lon: -97.13,
+    }));
+    const city = await openSearchTestCity({
+      transit: { routes: [], stops, patterns: [] },
+    });
+
+    expect(await searchGazetteer(city, 'harkness station')).toMatchObject([
+      { kind: 'stop', label: 'Harkness Station', lat: 49.88, lon: -97.13 },
+    ]);
+  });
+
+  test('a district finds a neighbourhood inside it', async () => {
+    const city = await openSearchTestCity({
+      addresses: [buildAddress('5|ELM|ST', { neighbourhood: 'William Whyte' })],
+    });
+
+    expect(await searchGazetteer(city, 'the North End')).toMatchObject([
+      { kind: 'neighbourhood', label: 'William Whyte' },
+    ]);
   });
 
   test('a street has no civic address', async () => {

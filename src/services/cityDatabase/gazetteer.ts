@@ -4,6 +4,7 @@
 import sortBy from 'lodash-es/sortBy';
 import {
   type AddressQuery,
+  listStreetPairs,
   MAX_QUERY_LENGTH,
   parseAddressQuery,
   parseIntersectionQuery,
@@ -56,6 +57,19 @@ async function findNames(
         toEntryResult
       )
     : [];
+}
+
+async function findStreetPair(
+  database: SqlReader,
+  query: AddressQuery
+): Promise<GazetteerResult[]> {
+  for (const streets of listStreetPairs(query)) {
+    const intersections = await findIntersections(database, ...streets);
+    if (intersections.length > 0) {
+      return intersections;
+    }
+  }
+  return [];
 }
 
 async function findAddresses(
@@ -144,9 +158,11 @@ async function findResults(
     return intersections;
   }
   const query = parseAddressQuery(text);
-  return query.streetNumber === null
-    ? findNames(database, query)
-    : findAddresses(database, query, query.streetNumber, near);
+  if (query.streetNumber !== null) {
+    return findAddresses(database, query, query.streetNumber, near);
+  }
+  const names = await findNames(database, query);
+  return names.length > 0 || streets ? names : findStreetPair(database, query);
 }
 
 /**

@@ -46,6 +46,9 @@ export async function findIntersections(
     streetQuery,
     "e.kind = 'street'"
   );
+  if (streets.length === 0) {
+    return [];
+  }
   const crossStreets = await findNameMatches(
     database,
     crossQuery,
@@ -73,8 +76,10 @@ export async function findIntersections(
       : [];
   });
   const ranked = sortBy(candidates, ['cost', ({ prominence }) => -prominence]);
-  return uniqBy(
+  const results = uniqBy(
     ranked.map(({ result }) => result),
     'id'
   );
+  // The ramps of an interchange are several points that would read the same.
+  return uniqBy(results, ({ label, detail }) => `${label} ${detail}`);
 }

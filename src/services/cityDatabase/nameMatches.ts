@@ -1,4 +1,4 @@
-// Finds and scores the streets, landmarks and neighbourhoods that a query names.
+// Finds and scores the gazetteer entries that a query names.
 
 import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
@@ -16,7 +16,7 @@ import {
 import type { SqlReader } from '../storage/sqlDatabase';
 import type { AddressRow } from './addresses';
 
-export type EntryKind = 'street' | 'landmark' | 'neighbourhood';
+export type EntryKind = 'street' | 'landmark' | 'neighbourhood' | 'stop';
 
 /** An entry, or its address that has the query's number. */
 interface NameRow extends MatchedName, Omit<AddressRow, 'streetNumber'> {
