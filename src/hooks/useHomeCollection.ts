@@ -41,7 +41,7 @@ export function useHomeCollection(): HomeCollection {
   );
   const calendarFeed = useEvictingFeed(
     collectionCalendarFeed,
-    match && { address: match.calendarAddress }
+    match && { address: match.calendarAddress, daysKey: match.daysKey }
   );
   const schedule = useMemo(
     () => match && { days: match.days, calendar: calendarFeed.records },

@@ -10,6 +10,7 @@ import { useShowToast } from '../context/ToastContext';
 import {
   planReminders,
   type ReminderSettings,
+  type ScheduledReminder,
 } from '../domain/reminders/planReminders';
 import { createReminderSync } from '../services/reminders/reminderSync';
 import type { HomeCollection } from './useHomeCollection';
@@ -30,17 +31,22 @@ export interface Reminders {
 
 function useReminderSync(
   settings: ReminderSettings
-): Pick<Reminders, 'hasFailed' | 'retrySync'> {
+): Pick<Reminders, 'hasFailed' | 'nextFireAt' | 'retrySync'> {
   const dependencies = useDependencies();
+  const now = useNow();
   const session = useSession();
   const [syncReminders] = useState(() =>
     createReminderSync(session, dependencies)
   );
   const [hasFailed, setHasFailed] = useState(false);
+  const [scheduled, setScheduled] = useState<ScheduledReminder[]>([]);
 
   const runSync = useCallback(() => {
     syncReminders(settings).then(
-      () => setHasFailed(false),
+      planned => {
+        setScheduled(planned);
+        setHasFailed(false);
+      },
       () => setHasFailed(true)
     );
   }, [settings, syncReminders]);
@@ -50,12 +56,16 @@ function useReminderSync(
     return dependencies.foregroundMonitor.subscribe(runSync);
   }, [dependencies, runSync]);
 
-  return { hasFailed, retrySync: runSync };
+  const [nextReminder] = planReminders(settings, now, scheduled);
+  return {
+    hasFailed,
+    nextFireAt: nextReminder ? Date.parse(nextReminder.fireAt) : null,
+    retrySync: runSync,
+  };
 }
 
 export function useReminders({ home, schedule }: HomeCollection): Reminders {
   const { reminderScheduler } = useDependencies();
-  const now = useNow();
   const showToast = useShowToast();
   const { pickupReminderOn, reminderTime } = usePreferences();
   const updatePreferences = useUpdatePreferences();
@@ -76,7 +86,6 @@ export function useReminders({ home, schedule }: HomeCollection): Reminders {
     () => ({ homeKey, schedule: isGranted ? schedule : null, reminderTime }),
     [homeKey, isGranted, reminderTime, schedule]
   );
-  const [nextReminder] = planReminders(settings, now);
 
   async function setIsOn(isOn: boolean): Promise<void> {
     if (isOn && !isGranted) {
@@ -93,7 +102,6 @@ export function useReminders({ home, schedule }: HomeCollection): Reminders {
     ...useReminderSync(settings),
     isOn: pickupReminderOn && isGranted,
     isDenied: permission === 'denied',
-    nextFireAt: nextReminder ? Date.parse(nextReminder.fireAt) : null,
     setIsOn,
   };
 }

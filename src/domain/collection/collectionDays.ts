@@ -17,13 +17,15 @@ export interface CollectionDays {
   yardArea: string | null;
 }
 
-export interface HomeMatch {
+interface HomeMatch {
   days: CollectionDays;
   /**
    * The street's lowest-numbered address with the same days. The calendar is
    * requested for it, so that all such homes send identical requests.
    */
   calendarAddress: string;
+  /** Equal for all addresses with the same weekdays and yard waste area. */
+  daysKey: string;
 }
 
 interface StreetRow {
@@ -82,7 +84,12 @@ export function matchHome(
   ) {
     return null;
   }
+  const daysKey = getDaysKey(homeRow);
   const lowestRow =
-    streetRows.find(row => getDaysKey(row) === getDaysKey(homeRow)) ?? homeRow;
-  return { days: homeRow.days, calendarAddress: lowestRow.days.address };
+    streetRows.find(row => getDaysKey(row) === daysKey) ?? homeRow;
+  return {
+    days: homeRow.days,
+    calendarAddress: lowestRow.days.address,
+    daysKey,
+  };
 }

@@ -20,8 +20,8 @@ export const STREAM_LABELS: Record<Stream, string> = {
 
 export const SET_OUT_INSTRUCTION = 'Carts out by 07:00';
 
-/** Every yard waste season has included May to October. */
-const YARD_SEASON_MONTHS = { first: '05', last: '10' };
+/** The yard waste season can start in April, and always includes October. */
+const YARD_SEASON_MONTHS = { first: '04', last: '10' };
 
 /** "Garbage, recycling and yard waste" */
 export function formatStreams(streams: Stream[]): string {

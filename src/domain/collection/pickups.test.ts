@@ -95,14 +95,17 @@ describe('with the calendar', () => {
     );
   });
 
-  test('no yard waste date in July is not called out of season', () => {
-    const calendar = buildCalendar('2027-07-12', '2027-07-16', ['2027-07-16']);
-    expect(
-      describeMissingDate(
-        buildHomeSchedule('Friday', calendar),
-        'yard',
-        '2027-07-12'
-      )
-    ).toBe('Dates not announced');
-  });
+  test.each(['2027-04-26', '2027-07-12'])(
+    'no yard waste date on %s is not called out of season',
+    today => {
+      const calendar = buildCalendar(today, '2027-07-16', ['2027-07-16']);
+      expect(
+        describeMissingDate(
+          buildHomeSchedule('Friday', calendar),
+          'yard',
+          today
+        )
+      ).toBe('Dates not announced');
+    }
+  );
 });

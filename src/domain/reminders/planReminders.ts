@@ -57,21 +57,30 @@ function buildReminderText(pickup: Pickup, isLast: boolean): string {
   return `${sentences.filter(Boolean).join('. ')}.`;
 }
 
-/** Returns the reminders of the next four pickups whose eve time is ahead. */
+/**
+ * Returns the reminders of the next four pickups whose eve time is ahead. If
+ * `reminderTime` has passed today, a `stored` reminder that is still ahead
+ * keeps its time: tomorrow's pickup would otherwise have none.
+ */
 export function planReminders(
   { homeKey, schedule, reminderTime }: ReminderSettings,
-  now: number
+  now: number,
+  stored: ScheduledReminder[] = []
 ): ScheduledReminder[] {
   if (homeKey === null || schedule === null) {
     return [];
   }
-  const getFireAt = ({ date }: Pickup): number =>
-    toInstant(addDays(date, -1), reminderTime);
+  const getId = ({ date }: Pickup): string => buildIdPrefix(homeKey) + date;
+  const getFireAt = (pickup: Pickup): number => {
+    const fireAt = toInstant(addDays(pickup.date, -1), reminderTime);
+    const reminder = stored.find(({ id }) => id === getId(pickup));
+    return fireAt <= now && reminder ? Date.parse(reminder.fireAt) : fireAt;
+  };
   return listPickups(schedule, toCalendarDate(now))
     .filter(pickup => getFireAt(pickup) > now)
     .slice(0, REMINDER_COUNT)
     .map((pickup, index, pickups) => ({
-      id: buildIdPrefix(homeKey) + pickup.date,
+      id: getId(pickup),
       stream: pickup.streams.join(),
       fireAt: toIsoInstant(getFireAt(pickup)),
       notificationId: `pickup-${pickup.date}`,
@@ -86,7 +95,7 @@ export function listObsoleteReminders(
   now: number
 ): ScheduledReminder[] {
   const { homeKey, schedule } = settings;
-  const plannedIds = planReminders(settings, now).map(({ id }) => id);
+  const plannedIds = planReminders(settings, now, stored).map(({ id }) => id);
   return stored.filter(({ id, fireAt }) => {
     if (homeKey === null || !id.startsWith(buildIdPrefix(homeKey))) {
       return true;

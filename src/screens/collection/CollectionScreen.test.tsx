@@ -73,6 +73,17 @@ describe('pickups', () => {
     expect(getHero()).toHaveTextContent(/Tomorrow/);
   });
 
+  test('a device in another zone is told that times are in Winnipeg time', async () => {
+    const device = await createHomeDevice();
+    device.clock.utcOffsetMs = -6 * HOUR_MS;
+    await launchApp(device);
+    await openTab();
+    expect(getHero()).toHaveTextContent(/Winnipeg time/);
+    expect(
+      screen.getByLabelText('Reminder time, 19:00 Winnipeg time')
+    ).toBeOnTheScreen();
+  });
+
   test('no request contains the house number', async () => {
     const { feedTransport } = await openCollection();
     const queries = feedTransport.sentRequests
@@ -197,6 +208,17 @@ describe('reminders', () => {
     await resumeAfter(device, HOUR_MS);
     expect(reminders[0].text).toMatch(/^Garbage, recycling and yard waste/);
     expect(device.reminderScheduler.listPending()).toEqual(reminders);
+  });
+
+  test('a new weekday outranks a calendar that was fetched before it', async () => {
+    const device = await openCollection();
+    device.feedTransport.failingFeedIds = ['city-collection-calendar'];
+    device.feedTransport.fixtures['city-collection-days'] = () =>
+      ['1', '200'].map(civicNumber =>
+        buildDaysRow(`${civicNumber} LANGSIDE ST`, 'TUESDAY A')
+      );
+    await resumeAfter(device, HOUR_MS);
+    expect(listFireTimes(device)[0]).toBe('2027-01-12T00:00:00.000Z');
   });
 
   test('a failed schedule call is shown and can be retried', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../../domain/collection/describePickup';
 import { type Pickup, STREAMS } from '../../domain/collection/pickups';
 import { formatCountdown, formatLongDate } from '../../domain/time/formatTime';
+import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
 import { radii, spacing } from '../../theme/theme';
 import { CartDrawing } from './CartDrawing';
 
@@ -21,6 +22,7 @@ interface Props {
 export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
   const backgroundColor = useTheme().tones.accent.tint;
   const countdown = formatCountdown(date, useNow());
+  const timeNote = useWinnipegTimeNote();
   // Two carts fit beside "2 days". A long word or a third container needs
   // smaller drawings, and both together need smaller text too.
   const isLongWord = countdown === 'Tomorrow';
@@ -29,7 +31,7 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
     <View
       accessible
       role="summary"
-      aria-label={`Next pickup: ${countdown}, ${formatLongDate(date)}. ${formatStreams(streams)}. ${SET_OUT_INSTRUCTION}`}
+      aria-label={`Next pickup: ${countdown}, ${formatLongDate(date)}. ${formatStreams(streams)}. ${SET_OUT_INSTRUCTION} ${timeNote ?? ''}`.trim()}
       style={[styles.hero, { backgroundColor }]}
     >
       <View style={styles.text}>
@@ -43,6 +45,7 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
           {countdown}
         </AppText>
         <AppText variant="secondary">{SET_OUT_INSTRUCTION}</AppText>
+        {timeNote && <AppText variant="caption">{timeNote}</AppText>}
       </View>
       <View style={styles.carts}>
         {streams.map(stream => (

@@ -87,12 +87,60 @@ test('of overlapping updates, the last decides', async () => {
 
 test('a new time replaces every reminder', async () => {
   await syncReminders(TUESDAY_HOME);
+  await syncReminders({ ...TUESDAY_HOME, reminderTime: '20:30' });
+  expect(listPendingTimes()).toEqual([
+    '01-11T20:30',
+    '01-18T20:30',
+    '01-25T20:30',
+    '02-01T20:30',
+  ]);
+});
+
+test("a new time that has passed today keeps tonight's reminder", async () => {
+  await syncReminders(TUESDAY_HOME);
   await syncReminders({ ...TUESDAY_HOME, reminderTime: '08:30' });
   expect(listPendingTimes()).toEqual([
+    '01-11T19:00',
     '01-18T08:30',
     '01-25T08:30',
     '02-01T08:30',
-    '02-08T08:30',
+  ]);
+});
+
+test("a later time chosen after tonight's reminder repeats it once", async () => {
+  await syncReminders(TUESDAY_HOME);
+  scheduler.advanceClock(90 * MINUTE_MS);
+  await syncReminders({ ...TUESDAY_HOME, reminderTime: '21:00' });
+  scheduler.advanceClock(DAY_MS);
+  expect(scheduler.delivered.map(({ id }) => id)).toEqual([
+    'pickup-2027-01-12',
+    'pickup-2027-01-12',
+  ]);
+});
+
+test("a new weekday cancels the old weekday's reminders", async () => {
+  await syncReminders(TUESDAY_HOME);
+  await syncReminders({
+    ...TUESDAY_HOME,
+    schedule: buildHomeSchedule('Thursday'),
+  });
+  expect(listPendingTimes()).toEqual([
+    '01-13T19:00',
+    '01-20T19:00',
+    '01-27T19:00',
+    '02-03T19:00',
+  ]);
+});
+
+test('an update after six weeks plans the next four pickups', async () => {
+  await syncReminders(TUESDAY_HOME);
+  scheduler.advanceClock(42 * DAY_MS);
+  await syncReminders(TUESDAY_HOME);
+  expect(listPendingTimes()).toEqual([
+    '02-22T19:00',
+    '03-01T19:00',
+    '03-08T19:00',
+    '03-15T19:00',
   ]);
 });
 

@@ -4,13 +4,19 @@ import {
   listObsoleteReminders,
   planReminders,
   type ReminderSettings,
+  type ScheduledReminder,
 } from '../../domain/reminders/planReminders';
 import type { AppDependencies } from '../appDependencies';
 import type { Session } from '../session/session';
 import { listReminders, replaceReminders } from '../storage/reminderRepository';
 
-/** Runs after every earlier call; rejects if a scheduler call or write fails. */
-export type SyncReminders = (settings: ReminderSettings) => Promise<void>;
+/**
+ * Runs after every earlier call, and resolves to the planned reminders. Rejects
+ * if a scheduler call or write fails.
+ */
+type SyncReminders = (
+  settings: ReminderSettings
+) => Promise<ScheduledReminder[]>;
 
 export function createReminderSync(
   { closeSignal, database }: Pick<Session, 'closeSignal' | 'database'>,
@@ -19,13 +25,15 @@ export function createReminderSync(
     reminderScheduler,
   }: Pick<AppDependencies, 'clock' | 'reminderScheduler'>
 ): SyncReminders {
-  async function applySettings(settings: ReminderSettings): Promise<void> {
+  async function applySettings(
+    settings: ReminderSettings
+  ): Promise<ScheduledReminder[]> {
     const stored = await listReminders(database);
     const now = clock.now();
     const obsolete = listObsoleteReminders(stored, settings, now);
-    const planned = planReminders(settings, now);
+    const planned = planReminders(settings, now, stored);
     if (obsolete.length === 0 && planned.length === 0) {
-      return;
+      return planned;
     }
 
     // Cancel, write, then schedule: wherever this is interrupted, every
@@ -39,7 +47,7 @@ export function createReminderSync(
     // Android drops when the app is force-stopped.
     for (const { notificationId, fireAt, text } of planned) {
       if (closeSignal.aborted) {
-        return;
+        break;
       }
       await reminderScheduler.schedule(
         notificationId,
@@ -51,6 +59,7 @@ export function createReminderSync(
         await reminderScheduler.cancel(notificationId);
       }
     }
+    return planned;
   }
 
   let previousUpdate: Promise<unknown> = Promise.resolve();

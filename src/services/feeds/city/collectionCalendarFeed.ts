@@ -33,9 +33,18 @@ const entrySchema = z.object({
   ),
 });
 
+interface CalendarParams {
+  address: string;
+  /**
+   * Not sent. It is part of the cache key, so that a calendar fetched before
+   * the City changed the home's weekday is discarded.
+   */
+  daysKey?: string;
+}
+
 export const collectionCalendarFeed: FeedDefinition<
   CollectionSchedule,
-  { address: string }
+  CalendarParams
 > = {
   id: 'city-collection-calendar',
   label: 'Collection calendar',
@@ -59,10 +68,6 @@ export const collectionCalendarFeed: FeedDefinition<
     );
     const today = toCalendarDate(now);
     const entries = sortBy(records, 'date').filter(({ date }) => date >= today);
-    const through = entries.at(-1)?.date;
-    // A dropped entry may have been a pickup, so the list is then incomplete.
-    const coverage =
-      through && rejectedCount === 0 ? { from: today, through } : null;
     const detailsByStream = {
       garbage: address.GarbageDetails,
       recycling: address.RecyclingDetails,
@@ -75,15 +80,18 @@ export const collectionCalendarFeed: FeedDefinition<
         const nextDates = entries
           .filter(({ codes }) => codes.includes(stream.toUpperCase()))
           .map(({ date }) => date);
-        // The calendar is usually a neighbour's. If that address has no cart
-        // service, it says nothing about the home's weekly pickups.
-        const isApplicable = stream === 'yard' || nextDates.length > 0;
+        // Carts are collected all year, so the calendar says nothing past their
+        // last date: it may end early, or be of a neighbour without carts.
+        const through =
+          stream === 'yard' ? entries.at(-1)?.date : nextDates.at(-1);
         return {
           id: stream,
           zone: detailsByStream[stream]?.PickupDay ?? '',
           stream,
           nextDates,
-          coverage: isApplicable ? coverage : null,
+          // A dropped entry may have been a pickup.
+          coverage:
+            through && rejectedCount === 0 ? { from: today, through } : null,
         };
       }),
     };

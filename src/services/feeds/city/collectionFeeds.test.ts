@@ -84,15 +84,23 @@ describe('the collection calendar', () => {
     expect(parse(body)[2].nextDates).toEqual([]);
   });
 
-  test('it covers today through its last entry', () => {
+  test('it covers yard waste from today through its last entry', () => {
     const body = buildCalendarBody('FRIDAY A', {
       '2026-10-22': [],
       '2026-10-16': ['GARBAGE'],
     });
-    expect(parse(body)[0].coverage).toEqual({
+    expect(parse(body)[2].coverage).toEqual({
       from: '2026-10-10',
       through: '2026-10-22',
     });
+  });
+
+  test('a notice after the last cart date does not extend its coverage', () => {
+    const body = buildCalendarBody('FRIDAY A', {
+      '2026-10-16': ['GARBAGE'],
+      '2026-11-28': ['GIVEAWAY'],
+    });
+    expect(parse(body)[0].coverage.through).toBe('2026-10-16');
   });
 
   test('it covers nothing when an entry is unreadable', () => {
