@@ -25,10 +25,12 @@ export type TripPlanStatus =
   | 'no_trip'
   | 'planned';
 
-export interface TripPlan {
+interface TripPlan {
   status: TripPlanStatus;
   /** Empty unless `status` is `planned`. */
   itineraries: Itinerary[];
+  /** True when `itineraries` were kept because planning again failed. */
+  hasReplanFailed: boolean;
   replan(): void;
 }
 
@@ -105,6 +107,7 @@ export function useTripPlan(
   return {
     status,
     itineraries: status === 'planned' && data ? data : NO_ITINERARIES,
+    hasReplanFailed: status === 'planned' && isError,
     replan: () => refetch(),
   };
 }

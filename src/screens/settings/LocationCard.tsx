@@ -1,7 +1,10 @@
 // The location switch, with the state of the system permission.
 
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { SystemSettingsRow } from '../../components/SystemSettingsRow';
@@ -16,7 +19,7 @@ const STATUS_TEXTS: Record<DevicePosition['status'], string> = {
   located: 'Only while Pegwise is open',
   locating: 'Finding your location…',
   off: 'Distances are from your home, or from downtown',
-  denied: 'Location access is off for Pegwise',
+  denied: 'Location is off for Pegwise',
   unavailable: "Couldn't find your location just now",
   outside_city: "You're outside Winnipeg right now",
 };
@@ -38,6 +41,15 @@ export function LocationCard(): ReactElement {
         />
         {status === 'denied' && (
           <SystemSettingsRow purpose="Allow location to see what's near you" />
+        )}
+        {/* iOS reports an expired "Allow Once" as unavailable, not denied. */}
+        {status === 'unavailable' && (
+          <ListRow
+            leading={<IconTile icon={LocateFixed} tone="accent" />}
+            title="Try again"
+            subtitle="Your phone may ask you to allow location"
+            onPress={enableLocation}
+          />
         )}
       </RowGroup>
     </Card>

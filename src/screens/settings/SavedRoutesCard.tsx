@@ -34,7 +34,7 @@ export function SavedRoutesCard(): ReactElement {
             </View>
           ) : (
             <AppText variant="secondary" tone="muted">
-              Add your routes to see their delays and reroutes
+              Add your routes to see their delays and detours
             </AppText>
           )}
         </View>

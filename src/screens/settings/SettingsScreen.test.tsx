@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildBanRow } from '../../../dev/fixtures/parkingFixtures';
-import { flushUpdates, press, renderApp } from '../../../dev/testing/renderApp';
+import {
+  flushUpdates,
+  press,
+  renderApp,
+  resumeAfter,
+} from '../../../dev/testing/renderApp';
 import { PROVIDERS } from '../../services/feeds/providers';
 import { loadPreferences } from '../../services/storage/preferencesRepository';
 
@@ -28,6 +33,18 @@ test('a refused location prompt offers system settings', async () => {
   );
   await press(/^Open system settings, Allow location/);
   expect(device.openedLinks).toEqual(['system-settings']);
+});
+
+test('an unavailable position offers to ask for permission again', async () => {
+  const device = await openSettings();
+  device.locationProvider.state = 'timeout';
+  await resumeAfter(device, 0);
+  device.locationProvider.requestPermission = async () => {
+    device.locationProvider.state = 'granted';
+    return 'granted';
+  };
+  await press(/^Try again/);
+  expect(screen.getByText('Only while Pegwise is open')).toBeOnTheScreen();
 });
 
 describe('Data sources', () => {

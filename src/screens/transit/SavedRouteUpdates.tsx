@@ -5,7 +5,7 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
-import { DisruptionTile } from '../../components/DisruptionTile';
+import { DisruptionRow } from '../../components/DisruptionRow';
 import { FeedContent } from '../../components/FeedContent';
 import { FeedStatusNote } from '../../components/FeedStatusNote';
 import { FeedStatusNotes } from '../../components/FeedStatusNotes';
@@ -14,10 +14,6 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useNow } from '../../context/NowContext';
-import type { RankedDisruption } from '../../domain/disruptions/disruption';
-import { formatTiming } from '../../domain/disruptions/formatDisruption';
-import { isInEffect } from '../../domain/disruptions/relevance';
-import { formatDistance } from '../../domain/geometry/distance';
 import { formatRouteList } from '../../domain/transit/routeTitle';
 import { describeUnsampledRoutes } from '../../domain/transit/transitBriefing';
 import { describeFeedProblem } from '../../helpers/feedStatus';
@@ -26,33 +22,6 @@ import type { TransitBriefing } from '../../hooks/useTransitBriefing';
 interface Props {
   briefing: TransitBriefing;
   maxItemCount?: number;
-}
-
-/** Omits the end time: a reroute has none, and a delay's is only its expiry. */
-function UpdateRow({ item }: { item: RankedDisruption }): ReactElement {
-  const navigation = useNavigation();
-  const now = useNow();
-  const { disruption, distanceMetres } = item;
-  const isReroute = disruption.type === 'transit_reroute';
-  return (
-    <ListRow
-      leading={<DisruptionTile disruption={disruption} />}
-      title={disruption.title}
-      tag={isReroute && item.isNew ? 'New' : undefined}
-      subtitle={disruption.summary}
-      value={
-        isReroute && distanceMetres !== null
-          ? formatDistance(distanceMetres)
-          : undefined
-      }
-      valueDetail={
-        isInEffect(disruption, now) ? undefined : formatTiming(disruption, now)
-      }
-      onPress={() =>
-        navigation.navigate('DisruptionDetail', { disruptionId: disruption.id })
-      }
-    />
-  );
 }
 
 export function SavedRouteUpdates({
@@ -71,7 +40,7 @@ export function SavedRouteUpdates({
     <>
       <RowGroup>
         {briefing.riderItems.slice(0, maxItemCount).map(item => (
-          <UpdateRow key={item.disruption.id} item={item} />
+          <DisruptionRow key={item.disruption.id} item={item} />
         ))}
         {!hasData && <FeedContent feed={advisoriesFeed}>{null}</FeedContent>}
         {hasData && feeds.some(feed => feed.status === 'loading') && (

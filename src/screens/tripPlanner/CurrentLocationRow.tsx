@@ -35,7 +35,7 @@ export function CurrentLocationRow({ onSelect }: Props): ReactElement {
 
   const rowProps = {
     off: { subtitle: 'Tap to turn on location', onPress: enableLocation },
-    locating: { subtitle: 'Finding you…' },
+    locating: { subtitle: 'Finding your location…' },
     denied: {
       subtitle: 'Location is off for Pegwise. Tap to open settings.',
       onPress: () => linkOpener.openSystemSettings(),

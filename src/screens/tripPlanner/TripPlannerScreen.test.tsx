@@ -150,6 +150,21 @@ test('keeps the steps, marked as past, when the connection is lost', async () =>
   expect(screen.getByText(/^A departure time has passed/)).toBeOnTheScreen();
 });
 
+test('keeps the steps when the rider moves while offline', async () => {
+  const device = await renderTrip({ fixtures: F8_PLAN });
+  await flushUpdates(() => device.networkMonitor.setOnline(false));
+  device.locationProvider.position = { lat: 49.87, lon: -97.15 };
+  await resumeAfter(device, 3 * MINUTE_MS);
+  expect(screen.getByText('Ride F8 to Downtown')).toBeOnTheScreen();
+});
+
+test('says when the kept steps could not be updated', async () => {
+  const device = await renderTrip({ fixtures: F8_PLAN });
+  device.feedTransport.failingFeedIds = ['transit-trip-plan'];
+  await resumeAfter(device, 3 * MINUTE_MS);
+  expect(screen.getByText(/^Couldn't update these trips/)).toBeOnTheScreen();
+});
+
 test('warns of a reroute on a used route', async () => {
   await renderTrip({
     fixtures: {

@@ -2,6 +2,7 @@
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import { type ReactElement, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import {
@@ -18,6 +19,7 @@ import type {
 import { mapColors, spacing } from '../../theme/theme';
 import { DepartureControl } from './DepartureControl';
 import { ItineraryList } from './ItineraryList';
+import { NoticeButton } from './NoticeButton';
 import { TripEndsCard } from './TripEndsCard';
 import { TripMap } from './TripMap';
 import { TripPlanMessage } from './TripPlanMessage';
@@ -44,7 +46,7 @@ export function TripPlannerScreen({
 
   const origin = params?.origin === undefined ? defaultOrigin : params.origin;
   const destination = params?.destination ?? null;
-  const { status, itineraries, replan } = useTripPlan(
+  const { status, itineraries, hasReplanFailed, replan } = useTripPlan(
     origin,
     destination,
     departAt
@@ -86,6 +88,14 @@ export function TripPlannerScreen({
           <DepartureControl departAt={departAt} onChange={setDepartAt} />
         }
       >
+        {hasReplanFailed && (
+          <NoticeButton
+            icon={RefreshCwOff}
+            tone="watch"
+            text="Couldn't update these trips. Tap to try again."
+            onPress={replan}
+          />
+        )}
         {status === 'planned' ? (
           <ItineraryList
             itineraries={itineraries}

@@ -75,7 +75,6 @@ export const collectionCalendarFeed: FeedDefinition<
     };
 
     return {
-      rejectedCount,
       records: STREAMS.map(stream => {
         const nextDates = entries
           .filter(({ codes }) => codes.includes(stream.toUpperCase()))
@@ -94,6 +93,7 @@ export const collectionCalendarFeed: FeedDefinition<
             through && rejectedCount === 0 ? { from: today, through } : null,
         };
       }),
+      rejectedCount,
     };
   },
 };
