@@ -9,8 +9,16 @@ export const PRIVACY_DETAILS = [
     text: 'Your saved places, commutes and preferences, which are also left out of phone backups. Your location is read only while Pegwise is open and is never stored.',
   },
   {
-    title: 'Leaves your phone',
-    text: "The two points of a transit trip or transit commute, and your saved route numbers, go to Winnipeg Transit. Your home's street and pickup day go to the City, in requests that are the same for every home on the street with that day. Photos load from the source that published them. The map loads from Google, which sees the area you view and collects its own usage and crash data, with a device identifier.",
+    title: 'Goes to Winnipeg Transit',
+    text: 'Your saved route numbers, and the two points and time of a transit trip or transit commute.',
+  },
+  {
+    title: 'Goes to the City',
+    text: "Your home's street and pickup day, in requests that are the same for every home on the street with that day.",
+  },
+  {
+    title: 'Maps and photos',
+    text: 'The map loads from Google, which sees the area you view and collects its own usage and crash data, with a device identifier. Photos load from the source that published them.',
   },
 ];
 

@@ -19,6 +19,6 @@ test('commutes that start or end at the place are named', () => {
 
 test('the home warns that its reminders stop', () => {
   expect(describeDeletion('home', true, [])).toBe(
-    "It is your home, so your pickup reminders stop, and your collection days and snow zone no longer show. This can't be undone."
+    "It is your home, so your reminders stop, and your pickup days and snow zone no longer show. This can't be undone."
   );
 });

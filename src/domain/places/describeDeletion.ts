@@ -19,7 +19,7 @@ export function describeDeletion(
     commuteLabels.length > 0 &&
       `This also deletes your ${commuteNoun} ${formatList(commuteLabels)}.`,
     isHome &&
-      'It is your home, so your pickup reminders stop, and your collection days and snow zone no longer show.',
+      'It is your home, so your reminders stop, and your pickup days and snow zone no longer show.',
     "This can't be undone.",
   ]
     .filter(Boolean)

@@ -51,7 +51,7 @@ export function CollectionPlaceholder({ onRetry }: Props): ReactElement {
           icon={CalendarX}
           tone="neutral"
           title="No cart schedule found"
-          message={`The City lists no cart pickup for ${home?.address}. Larger buildings often have their own arrangement.`}
+          message={`Pegwise couldn't find ${home?.address} in the City's list. You may still have a pickup day, though larger buildings often arrange their own.`}
           action={{
             label: 'Look it up with the City',
             onPress: () => openLink(CITY_LOOKUP_URL),
@@ -68,7 +68,7 @@ export function CollectionPlaceholder({ onRetry }: Props): ReactElement {
           icon={RefreshCwOff}
           tone="watch"
           title="Couldn't update"
-          message="The City's collection days didn't load."
+          message="Your pickup days didn't load from the City."
           action={{ label: 'Try again', onPress: onRetry }}
         />
       </Card>

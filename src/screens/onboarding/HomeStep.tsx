@@ -64,14 +64,14 @@ export function HomeStep({ onNext, onOpenPage }: StepProps): ReactElement {
         <StepPoint
           icon={Lock}
           title="Saved only on this phone"
-          text="Lookups name your street, not your house."
+          text="Requests to the City don't single out your house."
         />
       )}
       {home && !home.civicAddress && (
         <Notice
           icon={Info}
           tone="watch"
-          text="Collection days and snow zones go by house number. Add yours now or later."
+          text="Pickup days and snow zones go by house number. Add yours now or later."
         />
       )}
     </StepLayout>

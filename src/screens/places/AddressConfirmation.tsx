@@ -31,8 +31,8 @@ export function AddressConfirmation({
         </AppText>
       )}
       <AppText tone="muted">
-        Collection days and snow zones can differ along a street, so Pegwise
-        needs your exact address.
+        Pickup days and snow zones can differ along a street, so Pegwise needs
+        your exact address.
       </AppText>
       {nearestAddress && (
         <Button

@@ -1,5 +1,6 @@
 // A small map of places. The rows beside it carry the same information.
 
+import sortBy from 'lodash-es/sortBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedMap } from '../../components/map/FittedMap';
@@ -11,11 +12,13 @@ interface Props {
 }
 
 export function PlacesMap({ places, homePlaceId }: Props): ReactElement {
+  // The last marker is drawn on top.
+  const placesWithHomeLast = sortBy(places, ({ id }) => id === homePlaceId);
   return (
     <View aria-hidden style={styles.map}>
       <FittedMap
         lines={[]}
-        markers={places.map(({ id, label, lat, lon }) => ({
+        markers={placesWithHomeLast.map(({ id, label, lat, lon }) => ({
           id,
           label,
           lat,
