@@ -3,11 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '../context/DependenciesContext';
-import {
-  isClosedIndefinitely,
-  isImpassable,
-  listClosedLines,
-} from '../domain/commutes/fullClosures';
+import { isImpassable, listClosedLines } from '../domain/commutes/fullClosures';
 import type { ScanCandidate, ScanItem } from '../domain/commutes/scanCommute';
 import type { Disruption } from '../domain/disruptions/disruption';
 import type { LonLat } from '../domain/geometry/coordinates';
@@ -41,7 +37,7 @@ export function useCommuteDetour(
   // The way around one closure must not lead into another.
   const allClosures = (isBlocked ? candidates : [])
     .map(item => item.disruption)
-    .filter(closure => isImpassable(closure) || isClosedIndefinitely(closure));
+    .filter(isImpassable);
 
   const { data, isPending } = useQuery({
     queryKey: ['detour', ends, mode, allClosures.map(listClosedLines)],

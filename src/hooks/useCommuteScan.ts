@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useDisruptions } from '../context/DisruptionsContext';
 import { useNow } from '../context/NowContext';
 import type { Commute, CommuteRoute } from '../domain/commutes/commute';
+import { addRecentDiversions } from '../domain/commutes/recentDiversions';
 import {
   listScanCandidates,
   type ScanCandidate,
@@ -12,6 +13,7 @@ import {
   type ScanItem,
 } from '../domain/commutes/scanCommute';
 import {
+  findClosureCaveat,
   findTransitCaveat,
   type ScanEvidence,
 } from '../domain/commutes/scanStatus';
@@ -78,14 +80,13 @@ function useScanEvidence(
 ): ScanEvidence {
   const { emergencyPlan } = useEmergencyPlan();
   const ridesBus = route !== null && route.routeIds.length > 0;
+  const disruptions = candidates.map(item => item.disruption);
+  const transitCaveat = ridesBus
+    ? findTransitCaveat(disruptions, emergencyPlan !== null)
+    : null;
   return {
     ...assessEvidence(useDisruptions().feedsByMode[mode], useNow()),
-    caveat: ridesBus
-      ? findTransitCaveat(
-          candidates.map(item => item.disruption),
-          emergencyPlan !== null
-        )
-      : null,
+    caveat: transitCaveat ?? findClosureCaveat(disruptions),
   };
 }
 
@@ -95,6 +96,7 @@ export function useCommuteScan(
   candidates: ScanCandidate[]
 ): CommuteScan {
   const { mode } = commute;
+  const now = useNow();
   // Renaming a place must not change a query key either.
   const ends = useMemo(
     () => ({
@@ -106,13 +108,14 @@ export function useCommuteScan(
   const writeUserData = useWriteUserData();
   const { route, reason } = useCommuteRoute(commute, ends, candidates);
   const line = useMemo(() => decodePolyline(route?.polyline ?? ''), [route]);
-  const items = useMemo(
-    () =>
-      route
-        ? scanCommute({ mode, line, routeIds: route.routeIds }, candidates)
-        : [],
-    [candidates, line, mode, route]
-  );
+  const items = useMemo(() => {
+    if (!route) {
+      return [];
+    }
+    const { routeIds } = route;
+    const nearbyItems = scanCommute({ mode, line, routeIds }, candidates);
+    return addRecentDiversions(nearbyItems, route, candidates, now);
+  }, [candidates, line, mode, now, route]);
   const detour = useCommuteDetour(mode, ends, items, candidates);
   const evidence = useScanEvidence(mode, route, candidates);
   const avoidedClosures = useDisruptions()

@@ -3,7 +3,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
 import { toLonLat } from '../../domain/geometry/coordinates';
-import { fitRegion } from '../../domain/map/fitRegion';
+import { extendRegionNorth, fitRegion } from '../../domain/map/fitRegion';
 import type { MapLine, MapMarker } from '../../domain/map/mapScene';
 import type { MapHandle } from '../../services/appDependencies';
 
@@ -11,19 +11,27 @@ interface Props {
   markers: MapMarker[];
   lines: MapLine[];
   isInteractive?: boolean;
+  /** The share of the map's height that another view hides, from the top. */
+  coveredTopRatio?: number;
+  onMarkerPress?(marker: MapMarker): void;
 }
 
 export function FittedMap({
   markers,
   lines,
   isInteractive = false,
+  coveredTopRatio = 0,
+  onMarkerPress,
 }: Props): ReactElement {
   const { MapRenderer } = useDependencies();
   const mapRef = useRef<MapHandle>(null);
-  const region = fitRegion([
-    ...markers.map(toLonLat),
-    ...lines.flatMap(line => line.coordinates),
-  ]);
+  const region = extendRegionNorth(
+    fitRegion([
+      ...markers.map(toLonLat),
+      ...lines.flatMap(line => line.coordinates),
+    ]),
+    coveredTopRatio
+  );
 
   const { lat, lon, latDelta, lonDelta } = region;
   useEffect(
@@ -38,6 +46,7 @@ export function FittedMap({
       markers={markers}
       lines={lines}
       isInteractive={isInteractive}
+      onMarkerPress={onMarkerPress}
     />
   );
 }

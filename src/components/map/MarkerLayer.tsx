@@ -45,11 +45,11 @@ const MarkerContent = memo(function MarkerContent({
   marker,
   onPress,
 }: MarkerContentProps): ReactElement {
-  const { kind, count, isSelected, label } = marker;
+  const { kind, count, isSelected, isInert, label } = marker;
   const symbol = (
     <MarkerSymbol kind={kind} count={count} isSelected={isSelected} />
   );
-  return onPress ? (
+  return onPress && !isInert ? (
     <Touchable aria-label={label} onPress={() => onPress(marker)}>
       {symbol}
     </Touchable>

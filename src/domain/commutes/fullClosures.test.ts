@@ -1,7 +1,7 @@
 import { buildDisruption } from '../../../dev/testing/builders';
 import { buildLine } from '../../../dev/testing/commuteBuilders';
 import { encodePolyline } from '../geometry/polyline';
-import { isRouteOutdated } from './fullClosures';
+import { isClosedIndefinitely, isRouteOutdated } from './fullClosures';
 
 const buildRoute = (overrides = {}) => ({
   polyline: encodePolyline(buildLine([0, 0], [1000, 0])),
@@ -21,6 +21,16 @@ const buildBridge = north =>
   });
 
 const AVOIDS_BRIDGE = { avoidedClosureIds: ['bridge'] };
+
+test.each([
+  ['with no end date', {}, true],
+  ['with an end date', { endAt: '2027-02-01T05:00:00Z' }, false],
+  ['that maintains travel', { isTravelMaintained: true }, false],
+  ['of one direction', { description: 'All westbound lanes closed.' }, false],
+])('isClosedIndefinitely: a full closure %s', (_name, overrides, expected) => {
+  const closure = buildDisruption({ severity: 3, endAt: null, ...overrides });
+  expect(isClosedIndefinitely(closure)).toBe(expected);
+});
 
 test.each([false, true])(
   'a route over an indefinite closure is outdated (isUserChosen: %s)',

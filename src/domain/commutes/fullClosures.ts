@@ -1,6 +1,7 @@
 // The closures that a route has to go around.
 
 import type { Disruption } from '../disruptions/disruption';
+import { readTrafficEffect } from '../disruptions/trafficEffect';
 import { getGeometryParts, type LonLat } from '../geometry/coordinates';
 import { decodePolyline } from '../geometry/polyline';
 import { runsAlong } from '../routing/runsAlong';
@@ -10,12 +11,20 @@ export function isImpassable(disruption: Disruption): boolean {
   return disruption.severity === 3 && !disruption.isTravelMaintained;
 }
 
-/** A full closure with no end date, which no route may use. */
+function closesOneDirection({ description, title }: Disruption): boolean {
+  return readTrafficEffect(description, title, true).label.endsWith('bound');
+}
+
+/**
+ * A full closure with no end date, which no route may use. A street that still
+ * carries some traffic stays on the route, because the user may still take it.
+ */
 export function isClosedIndefinitely(disruption: Disruption): boolean {
   return (
     disruption.source !== 'transit' &&
-    disruption.severity === 3 &&
-    disruption.endAt === null
+    disruption.endAt === null &&
+    isImpassable(disruption) &&
+    !closesOneDirection(disruption)
   );
 }
 

@@ -35,9 +35,11 @@ export interface ScannedRoute {
 }
 
 export interface ScanItem extends ListedDisruption {
-  /** Null for an item of a used transit route that is outside the corridor. */
+  /** Null for an item that counts although it is outside the corridor. */
   approach: Approach | null;
   isOnRoute: boolean;
+  /** True for a recent closure that moved the likely route. */
+  isAvoided?: boolean;
 }
 
 /** Selects and boxes the imminent disruptions once, for the scans of all commutes. */
@@ -121,7 +123,7 @@ export function scanCommute(
 export function sortByImportance(items: ScanItem[]): ScanItem[] {
   return sortBy(
     items,
-    item => !item.isOnRoute,
+    item => !item.isOnRoute && !item.isAvoided,
     item => -item.disruption.severity,
     item => item.approach?.distanceMetres
   );

@@ -1,5 +1,9 @@
 import { buildDisruption } from '../../../dev/testing/builders';
-import { findTransitCaveat, getScanStatus } from './scanStatus';
+import {
+  findClosureCaveat,
+  findTransitCaveat,
+  getScanStatus,
+} from './scanStatus';
 
 const COMPLETE = { missingLabels: [], isChecking: false, caveat: null };
 const MISSING = { ...COMPLETE, missingLabels: ['Street closures'] };
@@ -47,4 +51,11 @@ test('an advisory with a location is left to the corridor', () => {
   expect(
     findTransitCaveat([buildDisruption({ source: 'transit' })], false)
   ).toBeNull();
+});
+
+test('a full closure without a location is a caveat', () => {
+  const closure = buildDisruption({ type: 'street_closure', geometry: null });
+  expect(findClosureCaveat([closure])).toBe(
+    '1 street closure with no location'
+  );
 });

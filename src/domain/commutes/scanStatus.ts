@@ -33,6 +33,16 @@ export function findTransitCaveat(
     : null;
 }
 
+/** A full closure without a location could lie on any route. */
+export function findClosureCaveat(disruptions: Disruption[]): string | null {
+  const closureCount = disruptions.filter(
+    item => item.type === 'street_closure' && !item.geometry
+  ).length;
+  return closureCount > 0
+    ? `${formatCount(closureCount, 'street closure')} with no location`
+    : null;
+}
+
 export function isScanComplete(evidence: ScanEvidence): boolean {
   return evidence.missingLabels.length === 0 && evidence.caveat === null;
 }
@@ -42,7 +52,10 @@ export function getScanStatus(
   evidence: ScanEvidence
 ): ScanStatus {
   const onRoute = items.filter(item => item.isOnRoute);
-  if (onRoute.some(item => isImpassable(item.disruption))) {
+  if (
+    items.some(item => item.isAvoided) ||
+    onRoute.some(item => isImpassable(item.disruption))
+  ) {
     return 'blocked';
   }
   if (items.length > 0) {

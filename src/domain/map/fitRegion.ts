@@ -5,6 +5,7 @@ import type { MapRegion } from './mapScene';
 
 const MARGIN_FACTOR = 1.5;
 const MIN_SPAN_DEGREES = 0.006;
+const MAX_COVERED_RATIO = 0.7;
 
 export interface Bounds {
   west: number;
@@ -41,4 +42,15 @@ export function fitRegion(positions: LonLat[]): MapRegion {
     latDelta: Math.max((north - south) * MARGIN_FACTOR, MIN_SPAN_DEGREES),
     lonDelta: Math.max((east - west) * MARGIN_FACTOR, MIN_SPAN_DEGREES),
   };
+}
+
+/** Grows `region` northward, so that it lies below the map's top `coveredRatio`. */
+export function extendRegionNorth(
+  region: MapRegion,
+  coveredRatio: number
+): MapRegion {
+  const latDelta =
+    region.latDelta / (1 - Math.min(coveredRatio, MAX_COVERED_RATIO));
+  const lat = region.lat + (latDelta - region.latDelta) / 2;
+  return { ...region, lat, latDelta };
 }

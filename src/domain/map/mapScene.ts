@@ -31,6 +31,8 @@ export interface MapMarker extends Coordinates {
   /** The number of pins in a cluster. */
   count?: number;
   isSelected?: boolean;
+  /** True for a marker that opens nothing, on a map whose others do. */
+  isInert?: boolean;
 }
 
 export interface MapLine {

@@ -7,18 +7,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RouteBadge } from '../../components/RouteBadge';
+import type { Commute } from '../../domain/commutes/commute';
 import { formatList } from '../../domain/text';
+import type { TripEnds } from '../../domain/transit/itinerary';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useUpdateTrip } from '../../hooks/useUpdateTrip';
 import { usePreferences } from '../../hooks/useUserData';
 import { spacing } from '../../theme/theme';
 
 interface Props {
+  commute: Commute;
+  ends: TripEnds;
   routeIds: string[];
-  onUpdate(): void;
 }
 
-export function BusRoutes({ routeIds, onUpdate }: Props): ReactElement {
+export function BusRoutes({ commute, ends, routeIds }: Props): ReactElement {
   const isOnline = useIsOnline();
+  const { isUpdating, updateTrip } = useUpdateTrip(commute, ends);
   const unsavedIds = difference(routeIds, usePreferences().savedRouteIds);
 
   return (
@@ -37,7 +42,8 @@ export function BusRoutes({ routeIds, onUpdate }: Props): ReactElement {
             kind="plain"
             icon={RefreshCw}
             label="Update trip"
-            onPress={onUpdate}
+            isBusy={isUpdating}
+            onPress={updateTrip}
           />
         )}
       </View>

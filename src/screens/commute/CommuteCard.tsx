@@ -109,8 +109,9 @@ export function CommuteCard({
               {items.length > 0 && <ScanItemList items={items} />}
               {commute.mode === 'transit' && (
                 <BusRoutes
+                  commute={commute}
+                  ends={{ origin, destination }}
                   routeIds={route.routeIds}
-                  onUpdate={scan.resetRoute}
                 />
               )}
               {hasRouteNotes(scan) && <RouteNotes scan={scan} />}

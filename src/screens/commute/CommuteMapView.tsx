@@ -1,5 +1,6 @@
 // A commute on a map: its line, the way around a closure, and its disruptions.
 
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { toDisruptionLines } from '../../components/map/disruptionLines';
 import { FittedMap } from '../../components/map/FittedMap';
@@ -32,7 +33,7 @@ function toEndMarker(
   kind: 'origin' | 'destination',
   { lat, lon, label }: NamedPoint
 ): MapMarker {
-  return { id: kind, kind, label, lat, lon };
+  return { id: kind, kind, label, lat, lon, isInert: true };
 }
 
 function toItemMarkers({ disruption, approach }: ScanItem): MapMarker[] {
@@ -60,6 +61,7 @@ export function CommuteMapView({
   destination,
   isFullScreen = false,
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const { accent, clear } = darkTheme.tones;
   const detourLines: MapLine[] = detour?.line
     ? [{ id: 'detour', coordinates: detour.line, color: clear.text }]
@@ -73,9 +75,16 @@ export function CommuteMapView({
         .map(item => item.disruption);
   const spacing = isFullScreen ? FULL_MAP_PIN_SPACING : SMALL_MAP_PIN_SPACING;
 
+  function openDisruption({ id, isInert }: MapMarker): void {
+    if (!isInert) {
+      navigation.navigate('DisruptionDetail', { disruptionId: id });
+    }
+  }
+
   return (
     <FittedMap
       isInteractive={isFullScreen}
+      onMarkerPress={isFullScreen ? openDisruption : undefined}
       markers={removeOverlaps(
         [
           toEndMarker('origin', origin),

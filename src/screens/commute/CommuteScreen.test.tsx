@@ -19,6 +19,8 @@ import {
   renderApp,
   resumeAfter,
 } from '../../../dev/testing/renderApp';
+import { toLonLat } from '../../domain/geometry/coordinates';
+import { encodePolyline } from '../../domain/geometry/polyline';
 import { HOUR_MS } from '../../domain/time/durations';
 import { listCommutes } from '../../services/storage/commuteRepository';
 
@@ -80,6 +82,16 @@ describe('the status', () => {
       /^1 disruption. On your route · May be incomplete/
     );
   });
+});
+
+test("a pin on a commute's map opens its disruption", async () => {
+  await openScan({
+    ...RIDE,
+    fixtures: closeLangside({ isFullClosure: false }),
+  });
+  await press('Open the map of Ride');
+  await press('Langside St');
+  expect(screen.getByText('Show on map')).toBeOnTheScreen();
 });
 
 test('no route is computed until the tab opens', async () => {
@@ -167,6 +179,16 @@ describe('a full closure on the route', () => {
   });
 });
 
+test('a new closure that moves the likely route is stated in the status', async () => {
+  await openScan({
+    ...RIDE,
+    fixtures: closeLangside({ fromDay: 0, toDay: null }),
+  });
+  expect(getSummary()).toHaveAccessibleName(
+    /^1 disruption. Your usual route is closed/
+  );
+});
+
 describe('a transit commute', () => {
   test('counts an unlocated reroute of a bus that it rides', async () => {
     const device = await openScan(BUS_TRIP);
@@ -183,6 +205,25 @@ describe('a transit commute', () => {
     await relaunchApp(device);
     await press('Commute');
     expect(getSummary()).toHaveAccessibleName(/^Clear/);
+  });
+
+  test('stores the new itinerary after Update trip', async () => {
+    const polyline = encodePolyline([HOME, CAMPUS].map(toLonLat));
+    const route = { polyline, routeIds: ['OLD'], isUserChosen: false };
+    const commutes = [{ ...BUS_TRIP.commutes[0], route }];
+    const device = await openScan({ ...BUS_TRIP, commutes });
+    await press('Update trip');
+    await screen.findByText('Trip updated');
+    expect((await getStoredRoute(device)).routeIds).not.toContain('OLD');
+  });
+
+  test('keeps its stored line when Update trip fails', async () => {
+    const device = await openScan(BUS_TRIP);
+    const expectedRoute = await getStoredRoute(device);
+    device.feedTransport.failingFeedIds = ['transit-trip-plan'];
+    await press('Update trip');
+    await screen.findByText("Couldn't update. Keeping your earlier trip.");
+    expect(await getStoredRoute(device)).toEqual(expectedRoute);
   });
 
   test('is not Clear during an emergency service plan', async () => {

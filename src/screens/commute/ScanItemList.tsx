@@ -37,14 +37,18 @@ export function ScanItemList({ items }: Props): ReactElement {
   return (
     <RowGroup>
       {visibleItems.map(item => {
-        const { disruption, isOnRoute, isNew } = item;
+        const { disruption, isOnRoute, isAvoided, isNew } = item;
         return (
           <ListRow
             key={disruption.id}
             leading={<DisruptionTile disruption={disruption} />}
             title={disruption.title}
-            tag={joinDetails(isOnRoute && 'On route', isNew && 'New')}
-            subtitle={disruption.summary}
+            tag={joinDetails(
+              isOnRoute && 'On route',
+              isAvoided && 'Usual route',
+              isNew && 'New'
+            )}
+            subtitle={joinDetails(disruption.summary, disruption.dailyHours)}
             value={describePosition(item)}
             valueDetail={formatTiming(disruption, now)}
             onPress={() =>

@@ -15,6 +15,9 @@ export const CLEAR_DETAIL = `Nothing within ${CORRIDOR_METRES} m`;
 
 /** "1 on your route · 2 nearby" */
 export function describeItems(items: ScanItem[]): string {
+  if (items.some(item => item.isAvoided)) {
+    return 'Your usual route is closed';
+  }
   const onRouteCount = items.filter(item => item.isOnRoute).length;
   const nearCount = items.length - onRouteCount;
   if (onRouteCount === 0) {

@@ -1,16 +1,13 @@
 // The selected itinerary on the map, framed below the card that covers its top.
 
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDependencies } from '../../context/DependenciesContext';
-import { toLonLat } from '../../domain/geometry/coordinates';
-import { fitRegion } from '../../domain/map/fitRegion';
-import type { MapLine, MapMarker, MapRegion } from '../../domain/map/mapScene';
+import { FittedMap } from '../../components/map/FittedMap';
+import type { MapLine, MapMarker } from '../../domain/map/mapScene';
 import type { NamedPoint } from '../../domain/places/place';
 import type { Itinerary } from '../../domain/transit/itinerary';
 import { useItineraryLines } from '../../hooks/useItineraryLines';
 import { useRouteLineColor } from '../../hooks/useRouteLineColor';
-import type { MapHandle } from '../../services/appDependencies';
 import { darkTheme, mapColors } from '../../theme/theme';
 
 interface Props {
@@ -20,16 +17,6 @@ interface Props {
   height: number;
   /** The height at the top of the map that the card hides. */
   coveredHeight: number;
-}
-
-const MAX_COVERED_RATIO = 0.7;
-
-/** Grows `region` northward, so that it fills the map's uncovered part. */
-function extendRegion(region: MapRegion, coveredRatio: number): MapRegion {
-  const latDelta =
-    region.latDelta / (1 - Math.min(coveredRatio, MAX_COVERED_RATIO));
-  const lat = region.lat + (latDelta - region.latDelta) / 2;
-  return { ...region, lat, latDelta };
 }
 
 function toMarkers(
@@ -54,8 +41,6 @@ export function TripMap({
   height,
   coveredHeight,
 }: Props): ReactElement {
-  const { MapRenderer } = useDependencies();
-  const mapRef = useRef<MapHandle>(null);
   const getRouteColor = useRouteLineColor(mapColors.land);
 
   const lines = useItineraryLines(itinerary).map(
@@ -75,26 +60,12 @@ export function TripMap({
     ...toMarkers('destination', [destination]),
   ];
 
-  const region = extendRegion(
-    fitRegion([
-      ...markers.map(toLonLat),
-      ...lines.flatMap(line => line.coordinates),
-    ]),
-    coveredHeight / height
-  );
-  const { lat, lon, latDelta, lonDelta } = region;
-  useEffect(
-    () => mapRef.current?.moveToRegion({ lat, lon, latDelta, lonDelta }),
-    [lat, lon, latDelta, lonDelta]
-  );
-
   return (
     <View style={{ height }}>
-      <MapRenderer
-        ref={mapRef}
-        initialRegion={region}
+      <FittedMap
         markers={markers}
         lines={lines}
+        coveredTopRatio={coveredHeight / height}
         isInteractive
       />
     </View>

@@ -11,6 +11,7 @@ import { cityRuler } from '../../domain/geometry/distance';
 import { encodePolyline } from '../../domain/geometry/polyline';
 import type { RouteRequest } from '../../domain/routing/searchStreets';
 import {
+  fillTripEnds,
   type Itinerary,
   listRouteIds,
   type TripEnds,
@@ -91,15 +92,18 @@ export async function findDetourLine(
 
 export async function buildTransitRoute(
   cityDatabase: SqlReader,
-  { origin, destination }: TripEnds,
+  ends: TripEnds,
   itinerary: Itinerary
 ): Promise<CommuteRoute> {
-  const lines = await buildItineraryLines(cityDatabase, itinerary);
+  const lines = await buildItineraryLines(
+    cityDatabase,
+    fillTripEnds(itinerary, ends)
+  );
   return {
     polyline: encodePolyline([
-      toLonLat(origin),
+      toLonLat(ends.origin),
       ...lines.flatMap(line => line.coordinates),
-      toLonLat(destination),
+      toLonLat(ends.destination),
     ]),
     routeIds: listRouteIds(itinerary),
     isUserChosen: false,
