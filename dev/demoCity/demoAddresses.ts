@@ -31,7 +31,8 @@ const STREET_NAME_PATTERN =
 /** Homes that the documentation and the tests name. Columns: address | position. */
 const HOME_TABLE = `
   82 Nicholson Cres | 49.9548,-97.1682
-  250 Langside St | 49.8872,-97.1556`;
+  250 Langside St | 49.8872,-97.1556
+  699 Langside St | 49.8993,-97.1554`;
 
 export const DEMO_CITY_LIMIT = parsePath(CITY_LIMIT_PATH);
 

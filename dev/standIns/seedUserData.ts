@@ -17,11 +17,12 @@ export interface UserDataSeed extends Partial<Omit<UserData, 'preferences'>> {
   preferences?: Partial<Preferences>;
 }
 
+/** Each address is in both the demo city and the full city. */
 const RESIDENT_PLACES = [
-  { id: 'home', label: 'Home', query: '200 Langside St' },
+  { id: 'home', label: 'Home', query: '250 Langside St' },
   { id: 'campus', label: 'Campus', query: '66 Chancellors Cir' },
   { id: 'work', label: 'Work', query: "1225 St Mary's Rd" },
-  { id: 'gym', label: 'Gym', query: '700 Langside St' },
+  { id: 'gym', label: 'Gym', query: '699 Langside St' },
 ];
 
 export async function seedUserData(
@@ -42,8 +43,8 @@ async function findResidentPlace(
   index: number
 ): Promise<Place> {
   const [result] = await searchGazetteer(cityDatabase, query);
-  if (!result) {
-    throw new Error(`The city database has no result for "${query}"`);
+  if (result?.label !== query) {
+    throw new Error(`The city database has no address "${query}"`);
   }
   const { civicAddress, lat, lon, label: address } = result;
   const createdAt = `2026-12-0${index + 1}T12:00:00.000Z`;
