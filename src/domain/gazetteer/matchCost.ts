@@ -8,6 +8,7 @@ import {
   DIRECTION_WORDS,
   DIRECTIONS,
   isStreetWord,
+  OTHER_MUNICIPALITIES,
   PARTICLES,
   STREET_TYPE_WORDS,
   STREET_TYPES,
@@ -60,6 +61,12 @@ function isCityWord(typed: string): boolean {
 function isInLocality(words: string[], neighbourhood: string): boolean {
   const typed = words.filter(word => !isCityWord(word)).join('');
   return !typed || splitWords(neighbourhood).join('').includes(typed);
+}
+
+/** True when `words` end in the name of a place outside the city. */
+function isInOtherMunicipality(words: string[]): boolean {
+  const text = words.filter(word => !isCityWord(word)).join(' ');
+  return OTHER_MUNICIPALITIES.some(name => text.endsWith(name));
 }
 
 function scoreType(word: string | undefined, streetType: string): number {
@@ -159,6 +166,13 @@ export function computeMatchCost(
   pattern: NamePattern,
   name: MatchedName
 ): number {
+  const wordsAfterName = [
+    ...pattern.split.trailingWords,
+    ...query.localityWords,
+  ];
+  if (isInOtherMunicipality(wordsAfterName)) {
+    return Infinity;
+  }
   return (
     scoreKey(pattern, name) +
     scoreSurroundingWords(pattern, name) +

@@ -76,6 +76,25 @@ export function isStreetWord(word: string): boolean {
 /** Words of a pasted mailing address that follow the street. */
 export const CITY_WORDS = ['winnipeg', 'wpg', 'manitoba', 'mb', 'canada'];
 
+/** Manitoba's other cities and Winnipeg's neighbours, which share street names. */
+export const OTHER_MUNICIPALITIES = [
+  'brandon',
+  'dauphin',
+  'east st paul',
+  'headingley',
+  'lorette',
+  'morden',
+  'niverville',
+  'oakbank',
+  'portage la prairie',
+  'selkirk',
+  'steinbach',
+  'stonewall',
+  'thompson',
+  'west st paul',
+  'winkler',
+];
+
 /** Articles and prepositions, which residents add to names and omit. */
 export const PARTICLES = new Set('the of de du des la le'.split(' '));
 

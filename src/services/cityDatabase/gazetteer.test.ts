@@ -61,6 +61,13 @@ describe('addresses', () => {
     expect((await searchLabels(query))[0]).toBe(expected);
   });
 
+  test.each(['510 Main St, Selkirk, MB', '510 Main St Steinbach'])(
+    '"%s" is outside the city and finds nothing',
+    async query => {
+      expect(await searchLabels(query)).toEqual([]);
+    }
+  );
+
   test('same-named addresses are all listed with their neighbourhoods', async () => {
     const results = await searchGazetteer(database, '226 yale');
 
