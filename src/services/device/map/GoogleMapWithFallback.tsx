@@ -2,7 +2,9 @@
 //
 // The SDK reports loaded tiles but no failure. Waiting for that one event covers
 // a missing connection, an invalid key and a phone without Play services alike,
-// and keeps Google's map offline when it has the tiles in its cache.
+// and keeps Google's map offline when it has the tiles in its cache. iOS also
+// sends the event after tiles fail permanently; the pins then show on the
+// map's dark background.
 
 import { onlineManager } from '@tanstack/react-query';
 import {
