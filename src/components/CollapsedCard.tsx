@@ -3,6 +3,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
+import { isSourceCurrent } from '../domain/evidence';
 import { describeFeedProblem } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { Card } from './Card';
@@ -25,13 +26,16 @@ export function CollapsedCard({
   feed,
   onPress,
 }: Props): ReactElement {
-  const problem = describeFeedProblem(feed, useNow());
+  const now = useNow();
+  const problem = describeFeedProblem(feed, now);
   return (
     <Card>
       <ListRow
         leading={<IconTile icon={icon} />}
         title={title}
-        subtitle={problem ?? (feed.fetchedAt === null ? 'Checking…' : summary)}
+        subtitle={
+          problem ?? (isSourceCurrent(feed, now) ? summary : 'Checking…')
+        }
         hasChevron
         onPress={onPress}
       />

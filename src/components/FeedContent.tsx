@@ -1,18 +1,23 @@
 // The states that every feed's card shares. It shows `children` only once the
 // feed has data, so a failure can never look like an empty result.
 
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useNow } from '../context/NowContext';
+import { joinDetails } from '../domain/text';
 import { describeFeedProblem } from '../helpers/feedStatus';
-import type { FeedState } from '../hooks/useFeed';
+import type { FeedState, FeedStatus } from '../hooks/useFeed';
 import { useRefresh } from '../hooks/useRefresh';
+import { getProblemStyle } from './feedProblemStyle';
 import { FeedStatusNote } from './FeedStatusNote';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { SkeletonRows } from './Skeleton';
+
+const HINTS: Partial<Record<FeedStatus, string>> = {
+  failed: 'Tap to try again',
+  offline: "Loads when you're online",
+  unavailable: 'Not set up in this version',
+};
 
 interface Props {
   feed: FeedState;
@@ -40,24 +45,12 @@ export function FeedContent({
   if (!problem) {
     return skeleton;
   }
-  if (feed.status === 'failed') {
-    return (
-      <ListRow
-        leading={<IconTile icon={RefreshCwOff} tone="watch" />}
-        title={problem}
-        subtitle={`${feed.label} · Tap to try again`}
-        onPress={refresh}
-      />
-    );
-  }
-  const isOffline = feed.status === 'offline';
   return (
     <ListRow
-      leading={<IconTile icon={isOffline ? WifiOff : CloudOff} />}
+      leading={<IconTile {...getProblemStyle(feed.status)} />}
       title={problem}
-      subtitle={`${feed.label} · ${
-        isOffline ? "Loads when you're online" : 'Not set up in this version'
-      }`}
+      subtitle={joinDetails(feed.label, HINTS[feed.status])}
+      onPress={feed.status === 'failed' ? refresh : undefined}
     />
   );
 }

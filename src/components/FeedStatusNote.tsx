@@ -1,12 +1,12 @@
 // Says that a feed could not update, or is not available. Silent otherwise.
 
-import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../context/NowContext';
 import { describeFeedProblem } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { spacing } from '../theme/theme';
+import { getProblemStyle } from './feedProblemStyle';
 import { IconLine } from './IconLine';
 
 interface Props {
@@ -28,8 +28,7 @@ export function FeedStatusNote({
   }
   return (
     <IconLine
-      icon={RefreshCwOff}
-      tone="watch"
+      {...getProblemStyle(feed.status)}
       text={hasLabel ? `${feed.label}: ${problem}` : problem}
       style={!isInline && styles.padded}
     />

@@ -2,13 +2,13 @@
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
 import { formatCount, joinDetails } from '../domain/text';
 import { formatInstant } from '../domain/time/formatTime';
 import { describeFeedProblem } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
+import { getProblemStyle } from './feedProblemStyle';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
@@ -43,7 +43,7 @@ export function FeedUpdateRow({
     <ListRow
       leading={
         problem ? (
-          <IconTile icon={RefreshCwOff} tone="watch" />
+          <IconTile {...getProblemStyle(feed.status)} />
         ) : (
           <IconTile icon={CircleCheck} tone="clear" />
         )

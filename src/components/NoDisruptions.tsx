@@ -4,9 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
-import { assessEvidence } from '../domain/evidence';
+import { assessEvidence, isSourceCurrent } from '../domain/evidence';
 import { describeMissingSources } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useRefresh } from '../hooks/useRefresh';
 import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
@@ -18,8 +19,14 @@ interface Props {
 }
 
 export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
-  const { isChecking, missingLabels } = assessEvidence(feeds, useNow());
+  const now = useNow();
+  const { isChecking, missingLabels } = assessEvidence(feeds, now);
   const { refresh } = useRefresh();
+  const canRetry =
+    useIsOnline() &&
+    feeds.some(
+      feed => feed.status !== 'unavailable' && !isSourceCurrent(feed, now)
+    );
 
   if (isChecking) {
     return <SkeletonRows rowCount={3} />;
@@ -31,7 +38,7 @@ export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
         tone="neutral"
         title="Can't confirm"
         message={describeMissingSources(missingLabels)}
-        action={{ label: 'Try again', onPress: refresh }}
+        action={canRetry ? { label: 'Try again', onPress: refresh } : undefined}
       />
     );
   }

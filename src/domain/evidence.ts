@@ -1,6 +1,7 @@
 // Decides whether the data is recent enough to reassure the user. "Clear" and
 // every other statement that nothing is wrong must pass this check.
 
+import lowerFirst from 'lodash-es/lowerFirst';
 import { HOUR_MS, MINUTE_MS } from './time/durations';
 
 const MAX_EVIDENCE_AGE_MS = HOUR_MS;
@@ -16,6 +17,8 @@ export interface EvidenceSource {
   isFetching: boolean;
   /** True when the last success does not answer the question in full. */
   isIncomplete: boolean;
+  /** True when the last success dropped an invalid row, which could matter. */
+  hasUnreadableRows?: boolean;
   /** Extends the hour, for a list that is refreshed less often by design. */
   refreshIntervalMs?: number;
 }
@@ -37,13 +40,25 @@ export function isWithinAge(
   return ageMs >= -CLOCK_TOLERANCE_MS && ageMs <= maxAgeMs;
 }
 
-export function isSourceCurrent(source: EvidenceSource, now: number): boolean {
+export function isSourceRecent(source: EvidenceSource, now: number): boolean {
   const maxAgeMs = Math.max(MAX_EVIDENCE_AGE_MS, source.refreshIntervalMs ?? 0);
   return (
-    source.fetchedAt !== null &&
-    !source.isIncomplete &&
-    isWithinAge(source.fetchedAt, maxAgeMs, now)
+    source.fetchedAt !== null && isWithinAge(source.fetchedAt, maxAgeMs, now)
   );
+}
+
+export function isSourceCurrent(source: EvidenceSource, now: number): boolean {
+  return (
+    isSourceRecent(source, now) &&
+    !source.isIncomplete &&
+    !source.hasUnreadableRows
+  );
+}
+
+function getMissingLabel(source: EvidenceSource, now: number): string {
+  return source.hasUnreadableRows && isSourceRecent(source, now)
+    ? `Some ${lowerFirst(source.label)}`
+    : source.label;
 }
 
 export function assessEvidence(
@@ -52,7 +67,7 @@ export function assessEvidence(
 ): Evidence {
   const missing = sources.filter(source => !isSourceCurrent(source, now));
   return {
-    missingLabels: missing.map(source => source.label),
+    missingLabels: missing.map(source => getMissingLabel(source, now)),
     isChecking: missing.some(source => source.isFetching),
   };
 }

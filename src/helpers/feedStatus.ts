@@ -2,7 +2,8 @@
 
 import lowerFirst from 'lodash-es/lowerFirst';
 import min from 'lodash-es/min';
-import { isSourceCurrent } from '../domain/evidence';
+import upperFirst from 'lodash-es/upperFirst';
+import { isSourceCurrent, isSourceRecent } from '../domain/evidence';
 import { formatList } from '../domain/text';
 import { formatInstant } from '../domain/time/formatTime';
 import type { FeedState } from '../hooks/useFeed';
@@ -21,12 +22,20 @@ export function describeFeedProblem(
     case 'unavailable':
       return 'Not available';
     case 'ready':
-      return feed.isFetching || isSourceCurrent(feed, now)
-        ? null
+      if (feed.isFetching || isSourceCurrent(feed, now)) {
+        return null;
+      }
+      return feed.hasUnreadableRows && isSourceRecent(feed, now)
+        ? "Some items couldn't be read"
         : `May be out of date · last at ${lastAt}`;
     default:
       return null;
   }
+}
+
+/** "Street closures and air quality" */
+export function formatFeedLabels(feeds: FeedState[]): string {
+  return upperFirst(formatList(feeds.map(feed => lowerFirst(feed.label))));
 }
 
 /** "No recent data for street closures and air quality" */

@@ -85,6 +85,7 @@ export function useFeed<Item extends FeedRecord, Params>(
       fetchedAt: snapshot?.fetchedAt ?? null,
       firstSeenAtById: snapshot?.firstSeenAtById ?? NO_FIRST_SEEN_TIMES,
       isIncomplete: snapshot?.isDamaged ?? false,
+      hasUnreadableRows: !feed.canOmitRows && Boolean(snapshot?.rejectedCount),
     }),
     [feed, isFetching, snapshot, status]
   );

@@ -1,6 +1,6 @@
 import { buildBan } from '../../../dev/testing/builders';
 import { describeBan } from './describeBan';
-import { isSuspended, listCurrentBans } from './parkingBan';
+import { isSuspended, listCurrentBans, selectDistinctBans } from './parkingBan';
 import { findZoneShift, groupShifts } from './plowShift';
 
 const parseTime = time => Date.parse(`2027-01-11T${time}:00-05:00`);
@@ -73,4 +73,27 @@ test('the shifts of an earlier ban are not used', () => {
   const zoneShift = { ...eveningShift, id: '1', banId: 'earlier', zone: 'G' };
   const shifts = groupShifts([zoneShift], 'current');
   expect(findZoneShift(shifts, 'G', parseTime('12:00'))).toBeUndefined();
+});
+
+test.each([
+  [
+    'a residential ban that starts tomorrow',
+    buildBan('residential', { startAt: '2027-01-12T12:00:00.000Z' }),
+    ['annual', 'residential'],
+  ],
+  ['a residential ban in effect', residentialBan, ['residential']],
+  ['an extended ban', buildBan('extended'), ['extended']],
+])('the card for the annual ban and %s', (_name, ban, expected) => {
+  const now = parseTime('12:00');
+  const bans = listCurrentBans([buildBan('annual'), ban], now);
+  expect(selectDistinctBans(bans, now).map(({ banKind }) => banKind)).toEqual(
+    expected
+  );
+});
+
+test('an end that is weeks away is given as a date', () => {
+  const ban = buildBan('unknown', { endAt: '2027-02-09T12:00:00.000Z' });
+  expect(describeBan(ban, NO_HOME, parseTime('12:00')).headline).toBe(
+    'Parking ban until 07:00 on Feb 9'
+  );
 });

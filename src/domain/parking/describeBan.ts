@@ -2,7 +2,11 @@
 
 import { isInEffect } from '../disruptions/relevance';
 import { joinDetails } from '../text';
-import { countDaysFromToday, formatShortWeekday } from '../time/formatTime';
+import {
+  countDaysFromToday,
+  formatInstant,
+  formatShortWeekday,
+} from '../time/formatTime';
 import {
   type IsoInstant,
   toCalendarDate,
@@ -24,10 +28,14 @@ export function formatShiftTime(instant: IsoInstant): string {
   return `${formatShortWeekday(toCalendarDate(time))} ${toClockTime(time)}`;
 }
 
-/** "19:00 tonight", "07:00 today" or "Tue 07:00". */
+/** "19:00 tonight", "07:00 today", "Tue 07:00" or "07:00 on Feb 9". */
 function formatNearTime(instant: IsoInstant, now: number): string {
   const time = Date.parse(instant);
-  if (countDaysFromToday(toCalendarDate(time), now) !== 0) {
+  const dayCount = countDaysFromToday(toCalendarDate(time), now);
+  if (dayCount >= 7) {
+    return formatInstant(time, now);
+  }
+  if (dayCount !== 0) {
     return formatShiftTime(instant);
   }
   const clockTime = toClockTime(time);
@@ -60,7 +68,7 @@ export function describeBanReason(
   { zone, shift }: HomeZone,
   now: number
 ): string {
-  if (ban.dailyHours) {
+  if (ban.dailyHours && appliesTonight(ban, now)) {
     return `Winter route parking ban, ${ban.dailyHours}`;
   }
   if (ban.banKind === 'residential' && shift && !hasEnded(shift, now)) {

@@ -1,6 +1,7 @@
 // The City's winter parking bans, and when each one scores.
 
 import sortBy from 'lodash-es/sortBy';
+import uniqBy from 'lodash-es/uniqBy';
 import type { Disruption } from '../disruptions/disruption';
 import { isInEffect, isListed, overlapsWindow } from '../disruptions/relevance';
 import {
@@ -110,5 +111,23 @@ export function isSuspended(
         isInEffect(other, now) &&
         isInEffect(other, lastNightMinute)
     )
+  );
+}
+
+/**
+ * Returns the first of each kind in `bans`, which is ordered by
+ * `listCurrentBans`, without an annual ban that another one replaces tonight.
+ */
+export function selectDistinctBans(
+  bans: ParkingBan[],
+  now: number
+): ParkingBan[] {
+  const isExtendedTonight = bans.some(
+    ban => ban.banKind === 'extended' && appliesTonight(ban, now)
+  );
+  return uniqBy(bans, ban => ban.banKind).filter(
+    ban =>
+      ban.banKind !== 'annual' ||
+      !(isExtendedTonight || isSuspended(ban, bans, now))
   );
 }

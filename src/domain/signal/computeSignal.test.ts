@@ -72,6 +72,12 @@ describe('the nearby term', () => {
     );
   });
 
+  test('states a closure that has no location', () => {
+    expect(computeWith({ ranked: [buildRanked(null)] }).notices).toEqual([
+      '1 road disruption with no location given',
+    ]);
+  });
+
   test('scores at most 4 but reports the whole count', () => {
     const ranked = [100, 200, 300, 400, 500, 600].map(metres =>
       buildRanked(metres)
@@ -189,6 +195,17 @@ describe('the parking term', () => {
     expect(computeWith({ bans })).toMatchObject({
       score: 0,
       notices: ['Residential parking ban from 19:00 tonight'],
+    });
+  });
+
+  test('a residential ban that starts in the morning is stated while the annual ban scores', () => {
+    const bans = [
+      buildBan('annual'),
+      buildBan('residential', { startAt: '2027-01-12T12:00:00.000Z' }),
+    ];
+    expect(computeWith({ bans, now: parseTime('22:00') })).toMatchObject({
+      score: 2,
+      notices: ['Residential parking ban from Tue 07:00'],
     });
   });
 });

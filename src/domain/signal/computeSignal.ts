@@ -2,7 +2,8 @@
 
 import sortBy from 'lodash-es/sortBy';
 import type { RankedDisruption } from '../disruptions/disruption';
-import { isImminent } from '../disruptions/relevance';
+import { isImminent, isInEffect } from '../disruptions/relevance';
+import { describeUnlocated } from '../disruptions/unlocated';
 import type { MajorEvent } from '../events/cityEvent';
 import { assessEvidence, type EvidenceSource } from '../evidence';
 import type { Coordinates } from '../geometry/coordinates';
@@ -40,17 +41,17 @@ export interface SignalInput {
 /** A declared ban scores only once it starts, but a driver must see it coming. */
 function listBanNotices(input: SignalInput, now: number): string[] {
   return input.bans
-    .filter(ban => ban.banKind !== 'annual' && isImminent(ban, now))
+    .filter(ban => ban.banKind !== 'annual')
+    .filter(ban => isImminent(ban, now) && !isInEffect(ban, now))
     .map(ban => describeBanReason(ban, input.homeZone, now));
 }
 
 export function computeSignal(input: SignalInput, now: number): SignalResult {
   const { aqhiSource, mode } = input;
   const aqhi = findCurrentReading(input.aqhiReadings, now)?.aqhi ?? null;
-  const banTerm = scoreBans(input.bans, input.homeZone, mode, now);
   const terms = [
     scoreAlerts(input.alerts, now),
-    banTerm,
+    scoreBans(input.bans, input.homeZone, mode, now),
     scoreNearby(input.ranked, mode, now),
     scoreAqhi(aqhi),
     scoreEvents(input.events, input.position, now),
@@ -77,8 +78,9 @@ export function computeSignal(input: SignalInput, now: number): SignalResult {
     ),
     notices: [
       ...(mode === 'transit' ? input.transitNotices : []),
-      ...(mode === 'driver' && !banTerm ? listBanNotices(input, now) : []),
-    ],
+      ...(mode === 'driver' ? listBanNotices(input, now) : []),
+      describeUnlocated(input.ranked, mode, now),
+    ].filter(notice => notice !== null),
     computedAt: toIsoInstant(now),
   };
 }

@@ -1,23 +1,21 @@
 // Children's programs with a class this week and open spaces, nearest first.
 
 import { FlashList } from '@shopify/flash-list';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Attribution } from '../../components/Attribution';
-import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
+import { LinkButton } from '../../components/LinkButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoFeedContent } from '../../components/PhotoFeedContent';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import type { EventCategory } from '../../domain/events/formatEvent';
 import { joinDetails } from '../../domain/text';
 import { useKidsActivities } from '../../hooks/useKidsActivities';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useRefresh } from '../../hooks/useRefresh';
 import { LEISURE_GUIDE_URL } from '../../services/feeds/city/activitiesFeed';
 import { spacing } from '../../theme/theme';
@@ -35,7 +33,6 @@ const FILTERS: { value: Filter; label: string }[] = [
 
 export function KidsActivitiesScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const openLink = useOpenLink();
   const refresh = useRefresh();
   const { position } = useDisruptions();
   const { feed, isLookupFailed, items } = useKidsActivities();
@@ -77,12 +74,7 @@ export function KidsActivitiesScreen(): ReactElement {
   );
   const footer = (
     <View style={styles.footer}>
-      <Button
-        kind="secondary"
-        icon={ExternalLink}
-        label="Open the Leisure Guide"
-        onPress={() => openLink(LEISURE_GUIDE_URL)}
-      />
+      <LinkButton label="Open the Leisure Guide" url={LEISURE_GUIDE_URL} />
       <AppText variant="caption" tone="muted" style={styles.note}>
         These are registered programs, not drop-ins. Spaces can be weeks out of
         date, so check the ages and spaces on the City’s page.

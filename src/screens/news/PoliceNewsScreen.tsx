@@ -4,9 +4,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconLine } from '../../components/IconLine';
+import { LinkButton } from '../../components/LinkButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoFeedContent } from '../../components/PhotoFeedContent';
 import { describeStory, PhotoStory } from '../../components/PhotoStory';
@@ -53,12 +53,7 @@ export function PoliceNewsScreen(): ReactElement {
           );
         })}
       </PhotoFeedContent>
-      <Button
-        kind="secondary"
-        icon={ExternalLink}
-        label="See every release"
-        onPress={() => openLink(POLICE_NEWS_URL)}
-      />
+      <LinkButton label="See every release" url={POLICE_NEWS_URL} />
       <AppText variant="caption" tone="muted" isCentered>
         Source: Winnipeg Police Service. In an emergency, call 911.
       </AppText>

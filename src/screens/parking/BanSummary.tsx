@@ -1,20 +1,25 @@
-// The most pressing ban, with the home's shift on a timeline.
+// The bans that a driver must know about, the most pressing first.
 
 import CircleParking from 'lucide-react-native/icons/circle-parking';
-import CircleParkingOff from 'lucide-react-native/icons/circle-parking-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FeedContent } from '../../components/FeedContent';
-import { FeedStatusNote } from '../../components/FeedStatusNote';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { ScaleBar } from '../../components/ScaleBar';
+import { RowGroup } from '../../components/RowGroup';
 import { useNow } from '../../context/NowContext';
-import { describeBan, formatShiftTime } from '../../domain/parking/describeBan';
+import { isSourceCurrent } from '../../domain/evidence';
+import { selectDistinctBans } from '../../domain/parking/parkingBan';
 import { joinDetails } from '../../domain/text';
+import type { FeedState } from '../../hooks/useFeed';
 import type { Parking } from '../../hooks/useParking';
-import { spacing } from '../../theme/theme';
-import { ZoneTile } from './ZoneTile';
+import { BanRow } from './BanRow';
+
+function describeNoBan(feed: FeedState, now: number): string {
+  if (isSourceCurrent(feed, now)) {
+    return 'No parking ban reported';
+  }
+  return feed.isFetching ? 'Checking for bans…' : "Can't confirm parking bans";
+}
 
 interface Props {
   parking: Parking;
@@ -23,58 +28,35 @@ interface Props {
 
 export function BanSummary({ parking, onPress }: Props): ReactElement {
   const now = useNow();
-  const { bans, bansFeed, homeZone, shifts, shiftsFeed } = parking;
-  const [ban] = bans;
-  const { zone } = homeZone;
-  const isResidential = ban?.banKind === 'residential';
-  const { headline, detail } = ban
-    ? describeBan(ban, homeZone, now)
-    : {
-        headline: 'No parking ban reported',
-        detail: 'Always follow posted signs',
-      };
-  const zoneText = zone && !isResidential && `your snow zone is ${zone}`;
+  const { bansFeed, homeZone } = parking;
+  const bans = selectDistinctBans(parking.bans, now);
+  // A residential ban's own row names the zone.
+  const zoneText =
+    homeZone.zone && bans.every(ban => ban.banKind !== 'residential')
+      ? `your snow zone is ${homeZone.zone}`
+      : null;
 
   return (
     <FeedContent feed={bansFeed}>
-      <ListRow
-        leading={
-          isResidential && zone?.length === 1 ? (
-            <ZoneTile zone={zone} />
-          ) : (
-            <IconTile
-              icon={ban ? CircleParkingOff : CircleParking}
-              tone={ban ? 'caution' : 'neutral'}
-            />
-          )
-        }
-        title={headline}
-        subtitle={joinDetails(detail, zoneText)}
-        onPress={onPress}
-      />
-      {isResidential && homeZone.shift && (
-        <View style={styles.timeline}>
-          <ScaleBar
-            steps={shifts.map(shift => {
-              const [label = '', time = ''] = formatShiftTime(
-                shift.startAt
-              ).split(' ');
-              const isCurrent = shift === homeZone.shift;
-              return {
-                label,
-                detail: time,
-                tone: isCurrent ? 'caution' : 'neutral',
-                isCurrent,
-              };
-            })}
-          />
-        </View>
+      {bans.length === 0 && (
+        <ListRow
+          leading={<IconTile icon={CircleParking} />}
+          title={describeNoBan(bansFeed, now)}
+          subtitle={joinDetails('Always follow posted signs', zoneText)}
+          onPress={onPress}
+        />
       )}
-      {isResidential && <FeedStatusNote feed={shiftsFeed} hasLabel />}
+      <RowGroup>
+        {bans.map((ban, index) => (
+          <BanRow
+            key={ban.id}
+            ban={ban}
+            parking={parking}
+            zoneText={index === 0 ? zoneText : null}
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
     </FeedContent>
   );
 }
-
-const styles = StyleSheet.create({
-  timeline: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { buildTimestamp } from '../../../dev/fixtures/fixture';
 import { buildBanRow } from '../../../dev/fixtures/parkingFixtures';
 import { buildPlace } from '../../../dev/testing/builders';
-import { press, renderApp } from '../../../dev/testing/renderApp';
+import { press, renderApp, resumeAfter } from '../../../dev/testing/renderApp';
+import { DAY_MS } from '../../domain/time/durations';
 
 const renderWithHome = (home, options = {}) =>
   renderApp({
@@ -60,4 +61,32 @@ test('a failed feed does not read as no ban', async () => {
   await renderApp({ failingFeedIds: ['city-parking-bans'] });
   expect(screen.queryByText('No parking ban reported')).toBeNull();
   expect(screen.getByText('Parking bans · Tap to try again')).toBeOnTheScreen();
+});
+
+test('yesterday’s empty list does not read as no ban', async () => {
+  const device = await renderApp();
+  device.feedTransport.failingFeedIds = ['city-parking-bans'];
+  await resumeAfter(device, DAY_MS);
+  expect(screen.getByText("Can't confirm parking bans")).toBeOnTheScreen();
+});
+
+test('an unreadable ban withholds Clear and does not read as no ban', async () => {
+  await renderApp({
+    fixtures: {
+      'city-parking-bans': ({ now }) => [
+        buildBanRow(
+          'annual',
+          buildTimestamp(now, -90),
+          buildTimestamp(now, -9)
+        ),
+        buildBanRow('residential', 'tonight', buildTimestamp(now, 3)),
+      ],
+    },
+  });
+  expect(
+    screen.getByLabelText(
+      /^City Signal: Can't confirm. No recent data for some parking bans/
+    )
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Can't confirm parking bans")).toBeOnTheScreen();
 });

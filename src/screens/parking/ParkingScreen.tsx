@@ -2,13 +2,12 @@
 
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { Attribution } from '../../components/Attribution';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { LinkButton } from '../../components/LinkButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -24,7 +23,6 @@ import {
   isSuspended,
   type ParkingBan,
 } from '../../domain/parking/parkingBan';
-import { useOpenLink } from '../../hooks/useOpenLink';
 import { useParking } from '../../hooks/useParking';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useHomePlace } from '../../hooks/useUserData';
@@ -52,7 +50,6 @@ function describeKindStatus(
 export function ParkingScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const openLink = useOpenLink();
   const home = useHomePlace();
   const parking = useParking();
 
@@ -105,12 +102,7 @@ export function ParkingScreen(): ReactElement {
           </RowGroup>
         </Card>
       </Section>
-      <Button
-        kind="secondary"
-        icon={ExternalLink}
-        label="Check the City’s site"
-        onPress={() => openLink(CITY_SNOW_URL)}
-      />
+      <LinkButton label="Check the City’s site" url={CITY_SNOW_URL} />
       <Attribution providerId="city" />
     </Screen>
   );

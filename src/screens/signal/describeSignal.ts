@@ -24,7 +24,7 @@ export function formatLevel({ isChecking, level }: SignalResult): string {
 function describeEvidence(result: SignalResult): SignalLine[] {
   if (result.missingLabels.length === 0) {
     return result.score === 0 && result.notices.length === 0
-      ? [{ icon: CircleCheck, text: 'No alerts or disruptions near you' }]
+      ? [{ icon: CircleCheck, text: 'No warnings or disruptions near you now' }]
       : [];
   }
   const prefix = result.level ? 'May be incomplete. ' : '';

@@ -10,7 +10,9 @@ import { NoDisruptions } from '../../components/NoDisruptions';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useDisruptions } from '../../context/DisruptionsContext';
+import { useNow } from '../../context/NowContext';
 import { selectNearby } from '../../domain/disruptions/ranking';
+import { describeUnlocated } from '../../domain/disruptions/unlocated';
 import type { FeedState } from '../../hooks/useFeed';
 import { usePreferences } from '../../hooks/useUserData';
 
@@ -26,6 +28,7 @@ export function NearbyCard({ scoringFeeds }: Props): ReactElement {
   const { travelMode } = usePreferences();
   const { feedsByMode, position, ranked } = useDisruptions();
   const items = selectNearby(ranked, travelMode).slice(0, MAX_ROW_COUNT);
+  const unlocatedText = describeUnlocated(ranked, travelMode, useNow());
 
   return (
     <Section
@@ -45,8 +48,16 @@ export function NearbyCard({ scoringFeeds }: Props): ReactElement {
         ) : (
           <NoDisruptions
             feeds={scoringFeeds}
-            title="Nothing in your way right now"
-            message={`No disruptions within 2 km of ${position.name}.`}
+            title={
+              unlocatedText
+                ? 'Nothing found within 2 km'
+                : 'Nothing in your way right now'
+            }
+            message={
+              unlocatedText
+                ? `The full list has ${unlocatedText}.`
+                : `No disruptions within 2 km of ${position.name}.`
+            }
           />
         )}
         <FeedStatusNotes feeds={feedsByMode[travelMode]} />

@@ -190,6 +190,13 @@ describe('refreshing', () => {
     }
   );
 
+  test('feeds of one card that fail alike share a note', async () => {
+    await renderApp({ failingFeedIds: ['city-closures', 'province-events'] });
+    expect(
+      screen.getByText("Street closures and highway closures: Couldn't update")
+    ).toBeOnTheScreen();
+  });
+
   test('reconnecting refreshes stale feeds', async () => {
     const device = await renderApp();
     await flushUpdates(() => device.networkMonitor.setOnline(false));

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardBoundary } from '../../components/CardBoundary';
 import { IconButton } from '../../components/IconButton';
@@ -21,6 +22,7 @@ import { getOldestFetchTime } from '../../helpers/feedStatus';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSignal } from '../../hooks/useSignal';
 import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
+import { spacing } from '../../theme/theme';
 import { PickupCard } from '../collection/PickupCard';
 import { EventsCard } from '../events/EventsCard';
 import { KidsActivitiesCard } from '../events/KidsActivitiesCard';
@@ -95,9 +97,13 @@ export function TodayScreen(): ReactElement {
           <Card />
         </CardBoundary>
       ))}
-      <AppText variant="caption" tone="muted" isCentered>
+      <AppText variant="caption" tone="muted" style={styles.disclaimer}>
         {DISCLAIMER}
       </AppText>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  disclaimer: { paddingHorizontal: spacing.xs },
+});

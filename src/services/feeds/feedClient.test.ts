@@ -19,9 +19,9 @@ function createClient(statuses, provider = 'city') {
     buildRequests: () => [{ url: 'https://example.invalid/rows' }],
     parseBody: records => ({ records, rejectedCount: 0 }),
   };
-  const fetchFeed = () =>
-    client.fetchFeed(feed, undefined, new AbortController().signal);
-  return { clock, fetchFeed, send };
+  const controller = new AbortController();
+  const fetchFeed = () => client.fetchFeed(feed, undefined, controller.signal);
+  return { clock, controller, fetchFeed, send };
 }
 
 test('a server error is retried', async () => {
@@ -63,4 +63,11 @@ test('provincial requests resume after a minute', async () => {
   clock.advance(MINUTE_MS + 1);
   await fetchFeed();
   expect(send).toHaveBeenCalledTimes(3);
+});
+
+test('a request that is already aborted is not sent', async () => {
+  const { controller, fetchFeed, send } = createClient([]);
+  controller.abort();
+  await expect(fetchFeed()).rejects.toThrow('test-feed request was aborted');
+  expect(send).not.toHaveBeenCalled();
 });

@@ -82,6 +82,10 @@ export function createFeedClient({
     { url, query }: FeedRequest,
     signal: AbortSignal
   ): Promise<string> {
+    // A deferred feed can be aborted, by "Delete all", while it waits.
+    if (signal.aborted) {
+      throw new FeedError('network', `${feed.id} request was aborted`);
+    }
     countRequest(feed);
     const { keyParameter } = PROVIDERS[feed.provider];
     const apiKey = apiKeys[feed.provider];

@@ -22,6 +22,8 @@ export interface FeedDefinition<Item extends FeedRecord, Params = undefined> {
   provider: ProviderId;
   /** A deferred feed, shown below the fold, waits for the other feeds. */
   isDeferred?: boolean;
+  /** Set when no statement that nothing is wrong depends on every row. */
+  canOmitRows?: boolean;
   /** Defaults to `json`. An `html` body reaches `parseBody` as a string. */
   format?: 'json' | 'html';
   /** Defaults to `week`. `none` keeps the records in memory only. */

@@ -1,6 +1,7 @@
 // Children's programs with open spaces and a class in the next 7 days, from the
 // City's registration catalogue (dataset a2fq-ufu6).
 
+import capitalize from 'lodash-es/capitalize';
 import { z } from 'zod';
 import { classifyEvent } from '../../../domain/events/formatEvent';
 import {
@@ -22,29 +23,26 @@ import {
   winnipegTimestampSchema,
 } from '../fieldSchemas';
 import { parseRows } from '../parseRows';
-import { buildPortalRequest, quoteSoql } from './portal';
+import { buildPortalRequest, parseTwelveHourTime, quoteSoql } from './portal';
 
 export const LEISURE_GUIDE_URL =
   'https://www.winnipeg.ca/cms/recreation/leisure/leisureguide.stm';
 
 /** "Tuesday,08:00 PM,1h30m" */
 const SLOT_PATTERN =
-  /([a-z]+day)\s*,\s*(\d{1,2}):([0-5]\d)\s*([AP])M\s*,\s*(?:(\d+)h)?(?:(\d+)m)?/gi;
+  /([a-z]+day)\s*,\s*([\d:]+\s*[AP]M)\s*,\s*(?:(\d+)h)?(?:(\d+)m)?/gi;
 
 function parseSlots(text: string): WeeklySlot[] {
-  return [...text.matchAll(SLOT_PATTERN)]
-    .map(([, weekday, hour, minute, half, hours = 0, minutes = 0]) => {
-      const hourOfDay =
-        (Number(hour) % 12) + (half?.toUpperCase() === 'P' ? 12 : 0);
-      return {
-        weekdayIndex: WEEKDAY_NAMES.findIndex(
-          name => name.toLowerCase() === weekday?.toLowerCase()
-        ),
-        startTime: `${String(hourOfDay).padStart(2, '0')}:${minute}`,
-        durationMs: Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS,
-      };
-    })
-    .filter(slot => slot.weekdayIndex >= 0);
+  return [...text.matchAll(SLOT_PATTERN)].flatMap(
+    ([, weekday = '', time = '', hours = 0, minutes = 0]) => {
+      const weekdayIndex = WEEKDAY_NAMES.indexOf(capitalize(weekday));
+      const startTime = parseTwelveHourTime(time);
+      const durationMs = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
+      return weekdayIndex >= 0 && startTime
+        ? [{ weekdayIndex, startTime, durationMs }]
+        : [];
+    }
+  );
 }
 
 const dateSchema = winnipegTimestampSchema.transform(toCalendarDate);
@@ -110,6 +108,7 @@ export const activitiesFeed: FeedDefinition<KidsActivity> = {
   label: 'Kids activities',
   provider: 'city',
   isDeferred: true,
+  canOmitRows: true,
   // The table holds every past season, so the date filter is required.
   buildRequests(_params, now) {
     const today = toCalendarDate(now);

@@ -10,7 +10,6 @@ import type { Geometry, LonLat } from '../../../domain/geometry/coordinates';
 import { joinDetails } from '../../../domain/text';
 import { DAY_MS } from '../../../domain/time/durations';
 import {
-  type ClockTime,
   type IsoInstant,
   toInstant,
   toIsoInstant,
@@ -18,7 +17,11 @@ import {
 import type { FeedDefinition } from '../feedDefinition';
 import { idSchema, numericSchema, textSchema } from '../fieldSchemas';
 import { parseRows } from '../parseRows';
-import { buildPortalRequest, isPlaceholderEnd } from './portal';
+import {
+  buildPortalRequest,
+  isPlaceholderEnd,
+  parseTwelveHourTime,
+} from './portal';
 
 const MIDNIGHT = '00:00';
 
@@ -39,17 +42,6 @@ const COLUMNS = [
   'longitude',
 ];
 
-/** Returns midnight, which means all day, for a missing or unreadable time. */
-function parseTwelveHourTime(text: string): ClockTime {
-  const match = /^(0?[1-9]|1[0-2]):([0-5]\d)\s*([AP])M$/i.exec(text);
-  if (!match) {
-    return MIDNIGHT;
-  }
-  const isAfternoon = match[3]?.toUpperCase() === 'P';
-  const hour = (Number(match[1]) % 12) + (isAfternoon ? 12 : 0);
-  return `${String(hour).padStart(2, '0')}:${match[2]}`;
-}
-
 // A plain loop: a zod tuple for each vertex would double the parsing time.
 function isLine(value: unknown): boolean {
   return (
@@ -64,7 +56,10 @@ function isLine(value: unknown): boolean {
 const dateSchema = z.iso
   .datetime({ local: true })
   .transform(timestamp => timestamp.slice(0, 10));
-const timeSchema = textSchema.transform(parseTwelveHourTime);
+/** A missing or unreadable time becomes midnight, which means all day. */
+const timeSchema = textSchema.transform(
+  text => parseTwelveHourTime(text) ?? MIDNIGHT
+);
 
 const rowSchema = z.object({
   lane_closure_id: idSchema,

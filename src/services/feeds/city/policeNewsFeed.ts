@@ -58,6 +58,7 @@ export const policeNewsFeed: FeedDefinition<NewsItem> = {
   provider: 'city',
   format: 'html',
   isDeferred: true,
+  canOmitRows: true,
   buildRequests: () => [{ url: POLICE_NEWS_URL }],
   parseBody(body) {
     const page = parseHtml(parseEnvelope(body, z.string()));

@@ -21,6 +21,7 @@ export const recreationVenuesFeed: FeedDefinition<RecreationVenue> = {
   label: 'Recreation centre locations',
   provider: 'city',
   isDeferred: true,
+  canOmitRows: true,
   minRefreshIntervalMs: DAY_MS,
   buildRequests: () => [buildPortalRequest('bmi4-vvs2')],
   parseBody: body =>

@@ -45,6 +45,7 @@ export const camerasFeed: FeedDefinition<Camera> = {
   label: 'Highway cameras',
   provider: 'province',
   isDeferred: true,
+  canOmitRows: true,
   minRefreshIntervalMs: DAY_MS,
   buildRequests: () => [buildProvinceRequest('v2', 'cameras')],
   parseBody: body => parseRows(body, rowSchema, toCamera),
