@@ -9,40 +9,46 @@ export const MAX_OFFSET_METRES = 10;
 const MAX_SLOPE = 0.36;
 /** A closure that overshoots its intersection by less leaves the next block open. */
 const MIN_OVERLAP_METRES = 15;
+/** The share of the shorter line that counts when the overlap is below that. */
+const MIN_OVERLAP_RATIO = 0.75;
 
-type PlanePoint = [x: number, y: number];
-type Segment = [start: PlanePoint, end: PlanePoint];
+/** In metres, on the city's plane. */
+interface PlaneSegment {
+  x: number;
+  y: number;
+  dx: number;
+  dy: number;
+}
 
-function listSegments(line: LonLat[]): Segment[] {
-  const segments: Segment[] = [];
-  let previous: PlanePoint | undefined;
-  for (const [lon, lat] of line) {
-    const point: PlanePoint = [lon * cityRuler.kx, lat * cityRuler.ky];
-    if (previous) {
-      segments.push([previous, point]);
-    }
-    previous = point;
-  }
-  return segments;
+function listSegments(line: LonLat[]): PlaneSegment[] {
+  const { kx, ky } = cityRuler;
+  return line.slice(1).map((end, index) => {
+    const start = line[index] ?? end;
+    return {
+      x: start[0] * kx,
+      y: start[1] * ky,
+      dx: (end[0] - start[0]) * kx,
+      dy: (end[1] - start[1]) * ky,
+    };
+  });
 }
 
 /** Measures the part of the first segment that has `other` parallel beside it. */
-function measureSegmentOverlap([start, end]: Segment, other: Segment): number {
-  const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
-  const cos = (end[0] - start[0]) / length;
-  const sin = (end[1] - start[1]) / length;
-  // In this frame the segment is the x axis from 0 to `length`.
-  const rotatePoint = ([x, y]: PlanePoint): PlanePoint => [
-    (x - start[0]) * cos + (y - start[1]) * sin,
-    (y - start[1]) * cos - (x - start[0]) * sin,
-  ];
-  const [x1, y1] = rotatePoint(other[0]);
-  const [x2, y2] = rotatePoint(other[1]);
-  const slope = (y2 - y1) / (x2 - x1);
+function measureSegmentOverlap(
+  { x, y, dx, dy }: PlaneSegment,
+  other: PlaneSegment
+): number {
+  const dotProduct = other.dx * dx + other.dy * dy;
+  const slope = (other.dy * dx - other.dx * dy) / dotProduct;
   // `slope` is NaN when either segment has no length.
   if (!(Math.abs(slope) <= MAX_SLOPE)) {
     return 0;
   }
+  // In this frame the segment is the x axis from 0 to `length`.
+  const length = Math.hypot(dx, dy);
+  const x1 = ((other.x - x) * dx + (other.y - y) * dy) / length;
+  const y1 = ((other.y - y) * dx - (other.x - x) * dy) / length;
+  const x2 = x1 + dotProduct / length;
   // Where `other` enters and leaves the band; infinite when `slope` is 0.
   const bandX1 = x1 + (-MAX_OFFSET_METRES - y1) / slope;
   const bandX2 = x1 + (MAX_OFFSET_METRES - y1) / slope;
@@ -64,6 +70,9 @@ export function runsAlong(line: LonLat[], otherLine: LonLat[]): boolean {
     for (const otherSegment of otherSegments) {
       overlapMetres += measureSegmentOverlap(segment, otherSegment);
     }
+    if (overlapMetres > MIN_OVERLAP_METRES) {
+      return true;
+    }
   }
   if (overlapMetres === 0) {
     return false;
@@ -72,5 +81,5 @@ export function runsAlong(line: LonLat[], otherLine: LonLat[]): boolean {
     cityRuler.lineDistance(line),
     cityRuler.lineDistance(otherLine)
   );
-  return overlapMetres > Math.min(MIN_OVERLAP_METRES, 0.75 * shorterMetres);
+  return overlapMetres > MIN_OVERLAP_RATIO * shorterMetres;
 }
