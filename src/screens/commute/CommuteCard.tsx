@@ -20,6 +20,7 @@ import {
   type LocatedCommute,
   useCommuteScan,
 } from '../../hooks/useCommuteScan';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/theme';
 import { BusRoutes } from './BusRoutes';
 import { CommuteMapView, SMALL_MAP_HEIGHT } from './CommuteMapView';
@@ -40,6 +41,7 @@ export function CommuteCard({
   candidates,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const scan = useCommuteScan(commute, { origin, destination }, candidates);
   const { route, detour, items } = scan;
   const endpointsText = `${origin.label} to ${destination.label}`;
@@ -60,7 +62,12 @@ export function CommuteCard({
             }
           >
             <View style={styles.header}>
-              <IconTile icon={TRAVEL_MODE_ICONS[commute.mode]} tone="accent" />
+              {!isCompact && (
+                <IconTile
+                  icon={TRAVEL_MODE_ICONS[commute.mode]}
+                  tone="accent"
+                />
+              )}
               <View style={styles.titles}>
                 <AppText variant="rowTitle">{commute.label}</AppText>
                 <AppText variant="secondary" tone="muted">

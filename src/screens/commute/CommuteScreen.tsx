@@ -48,6 +48,18 @@ export function CommuteScreen(): ReactElement {
   const updatedAt = getOldestFetchTime(feeds);
   const hasCommutes = commutes.length > 0;
   const addCommute = (): void => navigation.navigate('CommuteForm');
+  // With large text it follows the commutes, which it would push off the screen.
+  const plannerCard = (
+    <Card>
+      <ListRow
+        leading={<IconTile icon={BusFront} tone="accent" />}
+        title="Plan a trip"
+        subtitle="Step by step, by transit"
+        hasChevron
+        onPress={() => navigation.navigate('TripPlanner')}
+      />
+    </Card>
+  );
 
   return (
     <Screen isTab refresh={refresh}>
@@ -77,6 +89,13 @@ export function CommuteScreen(): ReactElement {
       {commutes.some(({ commute }) => commute.mode === 'transit') && (
         <EmergencyPlanNotice />
       )}
+      {!hasCommutes && <NoCommutes onAdd={addCommute} />}
+      {!isCompact && plannerCard}
+      {commutes.map(({ commute, ...ends }) => (
+        <CardBoundary key={commute.id} subject={commute.label}>
+          <CommuteCard commute={commute} {...ends} candidates={candidates} />
+        </CardBoundary>
+      ))}
       {hasCommutes && isCompact && (
         <Button
           kind="secondary"
@@ -85,21 +104,7 @@ export function CommuteScreen(): ReactElement {
           onPress={addCommute}
         />
       )}
-      {!hasCommutes && <NoCommutes onAdd={addCommute} />}
-      <Card>
-        <ListRow
-          leading={<IconTile icon={BusFront} tone="accent" />}
-          title="Plan a trip"
-          subtitle="Step by step, by transit"
-          hasChevron
-          onPress={() => navigation.navigate('TripPlanner')}
-        />
-      </Card>
-      {commutes.map(({ commute, ...ends }) => (
-        <CardBoundary key={commute.id} subject={commute.label}>
-          <CommuteCard commute={commute} {...ends} candidates={candidates} />
-        </CardBoundary>
-      ))}
+      {isCompact && plannerCard}
       {hasCommutes && (
         <AppText variant="caption" tone="muted" isCentered>
           Routes are estimates. Always follow posted signs and officials on the

@@ -29,6 +29,8 @@ import { CLEAR_DETAIL, describeItems } from './describeScan';
 /** Below this, "12 disruptions" wraps beside the length. */
 const MIN_TWO_COLUMN_WIDTH = 360;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const STATUS_STYLES: Record<ScanStatus, { icon: LucideIcon; tone: ToneName }> =
   {
     clear: { icon: CircleCheck, tone: 'clear' },
@@ -95,7 +97,7 @@ export function ScanSummary({ scan }: Props): ReactElement {
         <AppText variant="secondary">{detail}</AppText>
         {isCompact && (
           <AppText variant="secondary">
-            {joinDetails(routeName, length)}
+            {joinDetails(routeName, length.replace(' ', NO_BREAK_SPACE))}
           </AppText>
         )}
       </View>
