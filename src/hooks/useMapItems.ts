@@ -34,8 +34,7 @@ export function useMapItems(): MapItems {
     feedsByLayer: {
       closures: feedsByCategory.roads,
       reroutes: feedsByCategory.transit,
-      // The camera list is kept for a day, so its age is not a problem.
-      cameras: cameraFeed.status === 'ready' ? [] : [cameraFeed],
+      cameras: [cameraFeed],
       events: [closures],
       places: [],
     },

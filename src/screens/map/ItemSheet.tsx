@@ -9,6 +9,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { MapItem } from '../../domain/map/mapItem';
 import { radii, spacing } from '../../theme/theme';
 import { ItemDetails } from './ItemDetails';
+import { LOGO_CLEARANCE } from './logoClearance';
 import { MapItemRow } from './MapItemRow';
 
 interface Props {
@@ -26,7 +27,9 @@ export function ItemSheet({ item, maxHeight, onClose }: Props): ReactElement {
       accessibilityRole="none"
       accessibilityLabel={null}
       enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
+      detached
+      bottomInset={LOGO_CLEARANCE}
+      maxDynamicContentSize={maxHeight - LOGO_CLEARANCE}
       handleComponent={null}
       backgroundComponent={null}
       style={[styles.sheet, { backgroundColor: colors.card }]}
@@ -54,7 +57,11 @@ export function ItemSheet({ item, maxHeight, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  sheet: {
+    marginHorizontal: spacing.sm,
+    borderRadius: radii.hero,
+    overflow: 'hidden',
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

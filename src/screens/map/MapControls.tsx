@@ -25,6 +25,7 @@ import {
   radii,
   spacing,
 } from '../../theme/theme';
+import { LOGO_CLEARANCE } from './logoClearance';
 import { MapStatus } from './MapStatus';
 import { StatusBarScrim } from './StatusBarScrim';
 
@@ -134,12 +135,11 @@ const styles = StyleSheet.create({
   },
   column: { gap: spacing.sm, pointerEvents: 'box-none' },
   status: { flex: 1 },
-  // Google's logo occupies the bottom left corner, and must stay visible.
   bottom: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: spacing.xxl + spacing.xs,
+    bottom: LOGO_CLEARANCE,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../context/NowContext';
+import { DAY_MS } from '../../domain/time/durations';
 import {
   describeFeedProblem,
   getOldestFetchTime,
@@ -53,6 +54,10 @@ export function MapStatus({ feeds, onPress }: Props): ReactElement {
   const reportedFeeds = feeds.filter(
     feed => isOnline || feed.fetchedAt === null
   );
+  // The camera list is refreshed daily; its age says nothing about closures.
+  const frequentFeeds = feeds.filter(
+    feed => (feed.refreshIntervalMs ?? 0) < DAY_MS
+  );
   const notices = compact([
     describeFeeds(reportedFeeds, now),
     !mapLayers.includes('closures') && CLOSURES_HIDDEN,
@@ -60,7 +65,7 @@ export function MapStatus({ feeds, onPress }: Props): ReactElement {
 
   return (
     <>
-      <OfflineBanner updatedAt={getOldestFetchTime(feeds)} />
+      <OfflineBanner updatedAt={getOldestFetchTime(frequentFeeds)} />
       {notices.map(notice => (
         <Touchable
           key={notice.text}

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useTheme } from '../../context/ThemeContext';
 import { spacing, WHITE } from '../../theme/theme';
+import { LOGO_CLEARANCE } from './logoClearance';
 
 const PIN_SIZE = 44;
 
@@ -56,7 +57,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: spacing.xxl + spacing.xs,
+    bottom: LOGO_CLEARANCE,
     gap: spacing.md,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
