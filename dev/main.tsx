@@ -18,6 +18,8 @@ async function startPreview(root: Root): Promise<void> {
   if (settings.textScale !== '1') {
     scaleText(Number(settings.textScale));
   }
+  // The screens benchmark times a launch from here.
+  performance.mark('app-start');
   root.render(
     <>
       <PhoneFrame clock={preview.standIns.clock}>

@@ -24,6 +24,9 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      // Only loopback is reachable.
+      '--no-proxy-server',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ],
   };
 }

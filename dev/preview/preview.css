@@ -163,3 +163,10 @@ body {
 .phone div:has(> input[role='switch']:checked) > div:nth-child(2) {
   margin-left: -29px !important;
 }
+
+/* On a phone a covered screen keeps its layout. React Navigation's web stack
+   removes it, and a list whose rows then measure 0 renders all of them. */
+.phone div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

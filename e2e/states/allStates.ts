@@ -9,13 +9,15 @@ import { SETTINGS_STATES } from './settingsStates';
 import { TODAY_STATES } from './todayStates';
 import { TRANSIT_STATES } from './transitStates';
 
-export const ALL_STATES = [
-  ...ONBOARDING_STATES,
-  ...TODAY_STATES,
-  ...PROVINCE_STATES,
-  ...MAP_STATES,
-  ...COMMUTE_STATES,
-  ...TRANSIT_STATES,
-  ...PLACES_STATES,
-  ...SETTINGS_STATES,
-];
+export const STATES_BY_AREA = {
+  onboarding: ONBOARDING_STATES,
+  today: TODAY_STATES,
+  province: PROVINCE_STATES,
+  map: MAP_STATES,
+  commute: COMMUTE_STATES,
+  transit: TRANSIT_STATES,
+  places: PLACES_STATES,
+  settings: SETTINGS_STATES,
+};
+
+export const ALL_STATES = Object.values(STATES_BY_AREA).flat();

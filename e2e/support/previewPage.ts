@@ -16,6 +16,24 @@ export async function openPreview(page: Page, query = ''): Promise<void> {
   await page.getByRole('main').getByRole('button').first().waitFor();
 }
 
+/** Loads the page again with its stored data, and `query` added to its settings. */
+export async function reloadPreview(page: Page, query = ''): Promise<void> {
+  await waitUntilIdle(page);
+  // IndexedDB runs a read after the pending writes, which unloading would abort.
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('keyval-store');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('keyval');
+          transaction.objectStore('keyval').count().onsuccess = resolve;
+        };
+      })
+  );
+  await page.goto(`${page.url()}&${query}`);
+  await page.getByRole('main').getByRole('button').first().waitFor();
+}
+
 /** Resolves once fonts and images have loaded and the DOM stops changing. */
 export async function waitUntilIdle(page: Page): Promise<void> {
   await page.evaluate(
