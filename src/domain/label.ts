@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 
-const MAX_LABEL_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 40;
 
 /** Trims the label and counts code points, so an emoji is one character. */
 export function createLabelSchema(emptyMessage: string): z.ZodString {

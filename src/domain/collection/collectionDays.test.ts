@@ -18,6 +18,7 @@ describe("the home's row", () => {
     ['12A MAIN ST', '12 A'],
     ['12 A MAIN ST', '12 A'],
     ['12 1/2 MAIN ST', '12 1/2'],
+    ['12 1/2 A MAIN ST', '12 1/2A'],
     ['12 MAIN ST UNIT 4', '12'],
     ['4-12 MAIN ST', '12'],
   ])('"%s" is number %s', (address, civicNumber) => {
@@ -34,6 +35,16 @@ describe("the home's row", () => {
     '12 ELM ST',
   ])('"%s" is not 12 MAIN ST', address => {
     expect(match([buildDays(address)], '12')).toBeNull();
+  });
+
+  test.each([
+    'BROADWAY',
+    "GOVERNOR'S CRT",
+    'DR. JOSE RIZAL WAY',
+    'SERVICE 2 ST SW',
+  ])('is found on %s', streetName => {
+    const days = buildDays(`12 ${streetName}`);
+    expect(match([days], '12', streetName).days).toBe(days);
   });
 
   test('a street with a direction does not take the street without one', () => {

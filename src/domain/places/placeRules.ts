@@ -2,6 +2,7 @@
 
 import { z } from 'zod';
 import type { Coordinates } from '../geometry/coordinates';
+import { createLabelSchema, MAX_LABEL_LENGTH } from '../label';
 import type { Place } from './place';
 import type { PlaceLocation } from './placeLocation';
 
@@ -13,7 +14,6 @@ const OUTSIDE_CITY_MESSAGE =
   'This is outside Winnipeg. Choose a place within the city limits.';
 const UNREADABLE_BOUNDARY_MESSAGE =
   "Couldn't check that this is in Winnipeg. Check your phone's storage and try again.";
-const MAX_LABEL_LENGTH = 40;
 const COMMON_LABELS = ['Work', 'School', 'Daycare', 'Gym'];
 
 export interface PlaceFormValues {
@@ -29,20 +29,6 @@ interface PlaceRuleContext {
   isWithinCity(point: Coordinates): Promise<boolean>;
 }
 
-// `String.length` and zod's `max` would count an emoji as two characters.
-function countCodePoints(text: string): number {
-  return [...text].length;
-}
-
-const labelSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name for this place.')
-  .refine(label => countCodePoints(label) <= MAX_LABEL_LENGTH, {
-    error: ({ input }) =>
-      `Use ${MAX_LABEL_LENGTH} characters or fewer. This name has ${countCodePoints(String(input))}.`,
-  });
-
 /** The schema is asynchronous: parse with `parseAsync`. */
 export function createPlaceSchema({
   isNew,
@@ -50,7 +36,7 @@ export function createPlaceSchema({
   isWithinCity,
 }: PlaceRuleContext): z.ZodType<PlaceFormValues, PlaceFormValues> {
   return z.object({
-    label: labelSchema,
+    label: createLabelSchema('Enter a name for this place.'),
     location: z
       .custom<PlaceLocation>()
       .refine(

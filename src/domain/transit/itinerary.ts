@@ -18,7 +18,7 @@ interface StepBase {
   to: TripPoint | null;
 }
 
-export interface WalkStep extends StepBase {
+interface WalkStep extends StepBase {
   type: 'walk';
 }
 

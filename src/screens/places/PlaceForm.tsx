@@ -113,7 +113,7 @@ export function PlaceForm({
         contentContainerStyle={styles.content}
       >
         {opensAsHome && confirmation}
-        <View>
+        <View style={styles.nameField}>
           <TextField
             ref={label.ref}
             label="Name"
@@ -171,6 +171,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  nameField: { gap: spacing.xs },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
