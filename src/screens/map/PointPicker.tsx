@@ -1,12 +1,15 @@
 // The button equivalent of a long press: picks the point at the map's centre.
 
 import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, WHITE } from '../../theme/theme';
 import { LOGO_CLEARANCE } from './logoClearance';
 
@@ -19,6 +22,10 @@ interface Props {
 
 export function PointPicker({ onConfirm, onCancel }: Props): ReactElement {
   const { tones } = useTheme();
+  // With large text the full sentence would raise the card over the pin.
+  const prompt = useIsCompact()
+    ? 'Move the map'
+    : 'Move the map to put the pin on your place';
   return (
     <>
       <View aria-hidden style={styles.pin}>
@@ -30,15 +37,13 @@ export function PointPicker({ onConfirm, onCancel }: Props): ReactElement {
         />
       </View>
       <Card isPadded style={styles.card}>
-        <AppText variant="rowTitle" aria-live="polite">
-          Move the map to put the pin on your place
-        </AppText>
-        <View style={styles.actions}>
-          <Button kind="secondary" label="Cancel" onPress={onCancel} />
-          <View style={styles.primaryAction}>
-            <Button label="Use this spot" onPress={onConfirm} />
-          </View>
+        <View style={styles.header}>
+          <AppText variant="rowTitle" aria-live="polite" style={styles.prompt}>
+            {prompt}
+          </AppText>
+          <IconButton kind="plain" icon={X} label="Cancel" onPress={onCancel} />
         </View>
+        <Button label="Use this spot" onPress={onConfirm} />
       </Card>
     </>
   );
@@ -60,6 +65,6 @@ const styles = StyleSheet.create({
     bottom: LOGO_CLEARANCE,
     gap: spacing.md,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  primaryAction: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  prompt: { flex: 1 },
 });
