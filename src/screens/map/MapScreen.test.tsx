@@ -54,8 +54,6 @@ const listClusterCounts = () =>
     .queryAllByRole('button', { name: /^Group of/ })
     .map(cluster => Number(within(cluster).getByText(/\d/).props.children));
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('clusters', () => {
   test('acceptance 12: 30 closures show as a cluster, and tapping it zooms in', async () => {
     await openMap({ fixtures: buildClosures(range(0, 1200, 40)) });
@@ -90,10 +88,12 @@ describe('a pin', () => {
 
   test("has a sheet that Android's back button closes", async () => {
     await openMap({ fixtures: buildClosures([300]) });
-    jest.replaceProperty(Platform, 'OS', 'android');
+    const platformOs = jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await press(/^Street 1,/);
     await flushUpdates(addListener.mock.lastCall[1]);
+    platformOs.restore();
+    addListener.mockRestore();
     expect(queryButton('View details')).toBeNull();
   });
 
