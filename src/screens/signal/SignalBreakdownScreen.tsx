@@ -25,23 +25,27 @@ const TERMS: { kind: TermKind; name: string; rule: string }[] = [
   {
     kind: 'nearby',
     name: 'Nearby disruptions',
-    rule: '1 each within 2 km that affects how you travel, now or in the next 12 hours, up to 4',
+    rule: '+1 each, up to +4, within 2 km and the next 12 hours',
   },
   {
     kind: 'alert',
     name: 'Weather alerts',
-    rule: '1 for an advisory, 2 for a watch, 3 for a warning',
+    rule: '+1 for an advisory, +2 for a watch, +3 for a warning',
   },
-  { kind: 'aqhi', name: 'Air quality', rule: '1 from 4 to 6, and 3 from 7 up' },
+  {
+    kind: 'aqhi',
+    name: 'Air quality',
+    rule: '+1 for moderate risk (4–6), +3 for high risk (7 or more)',
+  },
   {
     kind: 'ban',
     name: 'Parking bans',
-    rule: '2 for drivers; the annual ban counts from 18:00 to 07:00',
+    rule: '+2 for drivers; the annual ban counts from 18:00 to 07:00',
   },
   {
     kind: 'event',
     name: 'Major events',
-    rule: '1 for an event today within 3 km',
+    rule: '+1 for an event today within 3 km',
   },
 ];
 
