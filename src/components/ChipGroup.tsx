@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.lg },
   target: { justifyContent: 'center' },
   chip: {
+    alignItems: 'center',
     borderRadius: radii.full,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

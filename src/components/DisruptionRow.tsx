@@ -32,6 +32,7 @@ export function DisruptionRow({ item, onPress }: Props): ReactElement {
       subtitle={disruption.summary}
       value={formatLocation(item)}
       valueDetail={formatTiming(disruption, now)}
+      hasLongValue={item.distanceMetres === null && !disruption.isCityWide}
       onPress={onPress ?? openDetail}
     />
   );

@@ -19,6 +19,8 @@ interface Props {
   /** Shown on the right, or below the subtitle in a compact layout. */
   value?: string;
   valueDetail?: string;
+  /** Puts a `value` that is too long for the right column below the subtitle. */
+  hasLongValue?: boolean;
   trailing?: ReactNode;
   hasChevron?: boolean;
   /** Defaults to the row's text; set it when `trailing` carries meaning. */
@@ -33,18 +35,19 @@ export function ListRow({
   subtitle,
   value,
   valueDetail,
+  hasLongValue,
   trailing,
   hasChevron,
   accessibilityLabel,
   onPress,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
+  const isStacked = useIsCompact() || hasLongValue;
 
   const values = Boolean(value || valueDetail) && (
-    <View style={isCompact ? styles.titleLine : styles.values}>
+    <View style={isStacked ? styles.titleLine : styles.values}>
       {Boolean(value) && (
-        <AppText variant="label" isTabular>
+        <AppText variant={hasLongValue ? 'secondary' : 'label'} isTabular>
           {value}
         </AppText>
       )}
@@ -70,9 +73,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isCompact && values}
+        {isStacked && values}
       </View>
-      {!isCompact && values}
+      {!isStacked && values}
       {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.secondaryText} />}
     </>
