@@ -12,8 +12,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyboardAwareView } from '../../components/KeyboardAwareView';
-import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import {
+  type ListSection,
+  SectionedList,
+} from '../../components/SectionedList';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useTheme } from '../../context/ThemeContext';
 import { formatCount } from '../../domain/text';
@@ -25,7 +28,28 @@ import {
 import { useTransitRoutes } from '../../hooks/useTransitRoutes';
 import { usePreferences, useUpdatePreferences } from '../../hooks/useUserData';
 import { spacing } from '../../theme/theme';
-import { RouteChecklist, type RouteOption } from './RouteChecklist';
+import { RouteCheckRow, type RouteOption } from './RouteCheckRow';
+
+function buildSections(
+  routes: RouteOption[],
+  savedRouteIds: string[],
+  query: string
+): ListSection<RouteOption>[] {
+  const saved = savedRouteIds.map(
+    id =>
+      routes.find(route => route.id === id) ?? { id, name: '', isMissing: true }
+  );
+  const others = routes.filter(route => !savedRouteIds.includes(route.id));
+  if (query.trim() !== '') {
+    return [
+      { title: 'Results', items: searchRoutes([...saved, ...others], query) },
+    ];
+  }
+  return [
+    { title: 'Saved', items: saved },
+    { title: saved.length > 0 ? 'More routes' : 'All routes', items: others },
+  ];
+}
 
 export function SavedRoutesScreen(): ReactElement {
   usePauseDelaySampling();
@@ -40,50 +64,29 @@ export function SavedRoutesScreen(): ReactElement {
   // The sections keep their rows, so that none moves under the user's finger.
   const [initialRouteIds] = useState(savedRouteIds);
 
-  function renderRoutes(knownRoutes: RouteOption[]): ReactElement {
-    const initialOptions = initialRouteIds.map(
-      id =>
-        knownRoutes.find(route => route.id === id) ?? {
-          id,
-          name: '',
-          isMissing: true,
-        }
-    );
-    const otherOptions = knownRoutes.filter(
-      route => !initialRouteIds.includes(route.id)
-    );
-    const listProps = {
-      savedRouteIds,
-      unsampledRouteIds: plan?.unsampledRouteIds ?? [],
-      onToggle: (routeId: string) =>
-        updatePreferences({ savedRouteIds: xor(savedRouteIds, [routeId]) }),
-    };
-    if (query.trim() === '') {
+  function renderEmptyContent(): ReactElement {
+    if (routes) {
       return (
-        <>
-          <RouteChecklist
-            title="Saved"
-            options={initialOptions}
-            {...listProps}
-          />
-          <RouteChecklist
-            title={initialOptions.length > 0 ? 'More routes' : 'All routes'}
-            options={otherOptions}
-            {...listProps}
-          />
-        </>
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No matching route"
+          message="Many numbers changed in June 2025. Try a street, like Pembina."
+        />
       );
     }
-    const matches = searchRoutes([...initialOptions, ...otherOptions], query);
-    return matches.length > 0 ? (
-      <RouteChecklist title="Results" options={matches} {...listProps} />
-    ) : (
+    return isError ? (
       <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No matching route"
-        message="Many numbers changed in June 2025. Try a street, like Pembina."
+        icon={TriangleAlert}
+        tone="caution"
+        title="Couldn't load the routes"
+        message="Pegwise couldn't read its list of routes. Your saved routes are safe."
+        action={{ label: 'Try again', onPress: refetch }}
       />
+    ) : (
+      <Card>
+        <SkeletonRows rowCount={6} />
+      </Card>
     );
   }
 
@@ -97,23 +100,23 @@ export function SavedRoutesScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <Screen>
-        {routes && renderRoutes(routes)}
-        {!routes && !isError && (
-          <Card>
-            <SkeletonRows rowCount={6} />
-          </Card>
-        )}
-        {!routes && isError && (
-          <EmptyState
-            icon={TriangleAlert}
-            tone="caution"
-            title="Couldn't load the routes"
-            message="Pegwise couldn't read its list of routes. Your saved routes are safe."
-            action={{ label: 'Try again', onPress: refetch }}
+      <SectionedList
+        sections={routes ? buildSections(routes, initialRouteIds, query) : []}
+        getKey={option => option.id}
+        renderRow={option => (
+          <RouteCheckRow
+            option={option}
+            isSaved={savedRouteIds.includes(option.id)}
+            isUnsampled={plan?.unsampledRouteIds.includes(option.id) ?? false}
+            onToggle={() =>
+              updatePreferences({
+                savedRouteIds: xor(savedRouteIds, [option.id]),
+              })
+            }
           />
         )}
-      </Screen>
+        emptyContent={renderEmptyContent()}
+      />
       <View
         style={[
           styles.footer,
