@@ -1,21 +1,25 @@
 // Closures & Delays: every disruption, nearest first, behind four filters.
 
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import groupBy from 'lodash-es/groupBy';
+import partition from 'lodash-es/partition';
 import uniq from 'lodash-es/uniq';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Attribution } from '../../components/Attribution';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
+import { DisruptionRow } from '../../components/DisruptionRow';
 import { FeedStatusNotes } from '../../components/FeedStatusNotes';
 import { NoDisruptions } from '../../components/NoDisruptions';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PositionNotice } from '../../components/PositionNotice';
 import { RefreshButton } from '../../components/RefreshButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import {
+  type ListSection,
+  SectionedList,
+} from '../../components/SectionedList';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import { useNow } from '../../context/NowContext';
 import {
@@ -23,13 +27,12 @@ import {
   type DisruptionCategory,
 } from '../../domain/disruptions/categories';
 import type { RankedDisruption } from '../../domain/disruptions/disruption';
+import { isNearby } from '../../domain/disruptions/ranking';
 import { joinDetails } from '../../domain/text';
 import { formatInstant } from '../../domain/time/formatTime';
 import { getOldestFetchTime } from '../../helpers/feedStatus';
 import { useRefresh } from '../../hooks/useRefresh';
 import { spacing } from '../../theme/theme';
-import { buildClosureEntries, type ClosureEntry } from './closureEntries';
-import { ClosureEntryView } from './ClosureEntryView';
 
 type Filter = 'all' | DisruptionCategory;
 
@@ -42,8 +45,19 @@ const FILTER_TEXT: Record<Filter, { label: string; emptyTitle: string }> = {
   parking: { label: 'Parking', emptyTitle: 'No parking ban reported' },
 };
 
-function renderEntry({ item }: { item: ClosureEntry }): ReactElement {
-  return <ClosureEntryView entry={item} />;
+function groupByDistance(
+  items: RankedDisruption[]
+): ListSection<RankedDisruption>[] {
+  const [located, unlocated] = partition(
+    items,
+    item => item.distanceMetres !== null
+  );
+  const [nearby, farther] = partition(located, isNearby);
+  return [
+    { title: 'Within 2 km', items: nearby },
+    { title: 'Farther away', items: farther },
+    { title: 'City-wide or no location', items: unlocated },
+  ];
 }
 
 export function ClosuresScreen(): ReactElement {
@@ -52,8 +66,6 @@ export function ClosuresScreen(): ReactElement {
   const refresh = useRefresh();
   const { feedsByCategory, position, ranked } = useDisruptions();
   const [filter, setFilter] = useState<Filter>('all');
-  const listRef = useRef<FlashListRef<ClosureEntry>>(null);
-  useScrollToTop(listRef);
 
   const itemsByFilter = useMemo<Partial<Record<Filter, RankedDisruption[]>>>(
     () => ({
@@ -63,7 +75,7 @@ export function ClosuresScreen(): ReactElement {
     [ranked]
   );
   const items = itemsByFilter[filter];
-  const entries = useMemo(() => buildClosureEntries(items ?? []), [items]);
+  const sections = useMemo(() => groupByDistance(items ?? []), [items]);
   const feeds =
     filter === 'all'
       ? Object.values(feedsByCategory).flat()
@@ -100,19 +112,13 @@ export function ClosuresScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <FlashList
-        ref={listRef}
-        data={entries}
-        keyExtractor={entry => entry.key}
-        getItemType={entry => entry.type}
-        renderItem={renderEntry}
-        // The list is reordered by distance, so no row is worth anchoring to.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={refresh.isRefreshing}
-        onRefresh={refresh.refresh}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
+      <SectionedList
+        sections={sections}
+        getKey={item => item.disruption.id}
+        renderRow={item => <DisruptionRow item={item} />}
+        refresh={refresh}
+        header={header}
+        emptyContent={
           <Card>
             <NoDisruptions
               feeds={feeds}
@@ -121,7 +127,7 @@ export function ClosuresScreen(): ReactElement {
             />
           </Card>
         }
-        ListFooterComponent={
+        footer={
           <View>
             {uniq(items?.map(item => item.disruption.source)).map(source => (
               <Attribution key={source} providerId={source} />
@@ -135,7 +141,6 @@ export function ClosuresScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: {
     gap: spacing.xs,
     paddingTop: spacing.sm,
