@@ -20,6 +20,7 @@ import { ThemeContext, useTheme } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { radii, spacing } from '../theme/theme';
 import { AppText } from './AppText';
+import { GrabHandle } from './GrabHandle';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -40,11 +41,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** Decorative: screen readers use the Close button. */
-function GrabHandle(): ReactElement {
-  const backgroundColor = useTheme().tones.neutral.fill;
-  return <View aria-hidden style={[styles.handle, { backgroundColor }]} />;
-}
-
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -108,14 +104,6 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    marginVertical: spacing.sm,
-    borderRadius: radii.full,
-    opacity: 0.5,
-  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, paddingHorizontal: spacing.xs },

@@ -4,6 +4,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GrabHandle } from '../../components/GrabHandle';
 import { IconButton } from '../../components/IconButton';
 import { useTheme } from '../../context/ThemeContext';
 import type { MapItem } from '../../domain/map/mapItem';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function ItemSheet({ item, maxHeight, onClose }: Props): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   return (
     <BottomSheet
       // Otherwise iOS reads the whole sheet as one element.
@@ -37,10 +38,7 @@ export function ItemSheet({ item, maxHeight, onClose }: Props): ReactElement {
     >
       <BottomSheetScrollView>
         <View role="dialog" aria-label={item.label} aria-live="polite">
-          <View
-            aria-hidden
-            style={[styles.handle, { backgroundColor: tones.neutral.fill }]}
-          />
+          <GrabHandle />
           <View style={styles.header}>
             <View style={styles.row}>
               <MapItemRow item={item} />
@@ -61,14 +59,6 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm,
     borderRadius: radii.hero,
     overflow: 'hidden',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 5,
-    marginTop: spacing.sm,
-    borderRadius: radii.full,
-    opacity: 0.5,
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1, marginRight: -spacing.md },

@@ -15,6 +15,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText';
+import { GrabHandle } from '../../components/GrabHandle';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/theme';
@@ -35,7 +36,7 @@ export function TripSheet({
   control,
   children,
 }: Props): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -69,7 +70,7 @@ export function TripSheet({
       style={[styles.sheet, { backgroundColor: colors.card }]}
       animatedIndex={animatedIndex}
     >
-      <View style={[styles.grabber, { backgroundColor: tones.neutral.fill }]} />
+      <GrabHandle />
       <View style={styles.header}>
         <Touchable
           aria-label={isExpanded ? 'Show the map' : 'Expand the trip options'}
@@ -98,14 +99,6 @@ export function TripSheet({
 
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
-  grabber: {
-    alignSelf: 'center',
-    width: 44,
-    height: 4,
-    marginTop: spacing.sm,
-    borderRadius: radii.full,
-    opacity: 0.5,
-  },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
