@@ -1,7 +1,7 @@
 // The closures that a route has to go around.
 
 import type { Disruption } from '../disruptions/disruption';
-import { readTrafficEffect } from '../disruptions/trafficEffect';
+import { findOnlyClosedDirection } from '../disruptions/trafficEffect';
 import { getGeometryParts, type LonLat } from '../geometry/coordinates';
 import { decodePolyline } from '../geometry/polyline';
 import { runsAlong } from '../routing/runsAlong';
@@ -9,10 +9,6 @@ import type { CommuteRoute } from './commute';
 
 export function isImpassable(disruption: Disruption): boolean {
   return disruption.severity === 3 && !disruption.isTravelMaintained;
-}
-
-function closesOneDirection({ description, title }: Disruption): boolean {
-  return readTrafficEffect(description, title, true).label.endsWith('bound');
 }
 
 /**
@@ -24,7 +20,7 @@ export function isClosedIndefinitely(disruption: Disruption): boolean {
     disruption.source !== 'transit' &&
     disruption.endAt === null &&
     isImpassable(disruption) &&
-    !closesOneDirection(disruption)
+    !findOnlyClosedDirection(disruption.description)
   );
 }
 

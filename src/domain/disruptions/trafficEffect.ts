@@ -41,11 +41,19 @@ export function isTravelMaintained(description: string): boolean {
   return /\btravel (is |will be )?maintained/i.test(description);
 }
 
-function describeFullClosure(description: string, streetName: string): string {
-  const [onlyDirection, secondDirection] =
+/** Returns "eastbound" when the text closes all lanes of that direction only. */
+export function findOnlyClosedDirection(
+  description: string
+): string | undefined {
+  const [first, second] =
     extractClosedParts(description).matchAll(DIRECTION_PATTERN);
-  if (onlyDirection && !secondDirection) {
-    return `Closed ${onlyDirection[1]}`;
+  return second ? undefined : first?.[1];
+}
+
+function describeFullClosure(description: string, streetName: string): string {
+  const direction = findOnlyClosedDirection(description);
+  if (direction) {
+    return `Closed ${direction}`;
   }
   return /\bbridge$/i.test(streetName) ? 'Bridge closed' : 'Street closed';
 }
