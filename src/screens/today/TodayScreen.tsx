@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardBoundary } from '../../components/CardBoundary';
@@ -49,6 +49,8 @@ export function TodayScreen(): ReactElement {
   const now = useNow();
   const refresh = useRefresh();
   const { result, feeds } = useSignal();
+  // The cards below the fold render after the first frame has been shown.
+  const lowerCards = useDeferredValue(LOWER_CARDS, []);
   const timeNote = useWinnipegTimeNote();
   const updatedAt = getOldestFetchTime(feeds);
   const ageText =
@@ -92,7 +94,7 @@ export function TodayScreen(): ReactElement {
       <CardBoundary subject="nearby disruptions">
         <NearbyCard scoringFeeds={feeds} />
       </CardBoundary>
-      {LOWER_CARDS.map(({ subject, Card }) => (
+      {lowerCards.map(({ subject, Card }) => (
         <CardBoundary key={subject} subject={subject}>
           <Card />
         </CardBoundary>
