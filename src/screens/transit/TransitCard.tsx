@@ -12,6 +12,7 @@ import { Divider } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useNow } from '../../context/NowContext';
 import { isSourceCurrent } from '../../domain/evidence';
+import { joinDetails } from '../../domain/text';
 import { summarizeTransit } from '../../domain/transit/transitBriefing';
 import { describeFeedProblem } from '../../helpers/feedStatus';
 import { useTransitBriefing } from '../../hooks/useTransitBriefing';
@@ -32,18 +33,19 @@ export function TransitCard(): ReactElement {
   if (travelMode !== 'transit') {
     const disruptions = riderItems.map(item => item.disruption);
     const isCurrent = feeds.every(feed => isSourceCurrent(feed, now));
+    const problemFeed = feeds.find(feed => describeFeedProblem(feed, now));
+    // What is known stays visible when only another transit feed has failed.
+    const isInformative = isCurrent || disruptions.length > 0;
+    const summary = joinDetails(
+      summarizeTransit({ ...briefing, disruptions }),
+      problemFeed && describeFeedProblem(problemFeed, now)
+    );
     return (
       <CollapsedCard
         icon={BusFront}
         title="Transit"
-        summary={
-          isCurrent
-            ? summarizeTransit({ ...briefing, disruptions })
-            : 'Checking…'
-        }
-        feed={
-          feeds.find(feed => describeFeedProblem(feed, now)) ?? advisoriesFeed
-        }
+        summary={isInformative ? summary : 'Checking…'}
+        feed={isInformative ? advisoriesFeed : (problemFeed ?? advisoriesFeed)}
         onPress={openTransit}
       />
     );
