@@ -1,6 +1,8 @@
 // Runs before each test file.
 
 // The test renderer has no native views, and a bottom sheet warns without one.
-jest
-  .spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get')
-  .mockReturnValue(() => 1);
+beforeEach(() => {
+  jest
+    .spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get')
+    .mockReturnValue(() => 1);
+});
