@@ -28,7 +28,7 @@ test.each([
 test.each([
   ['2027-01-11T07:00-05:00', 'No parking 19:00 tonight to 07:00'],
   ['2027-01-11T20:00-05:00', 'No parking until 07:00'],
-  ['2027-01-12T08:00-05:00', 'Zone G’s shift ended 07:00 today'],
+  ['2027-01-12T08:00-05:00', "Zone G's shift ended 07:00 today"],
 ])('at %s the home shift reads "%s"', (now, expected) => {
   const homeZone = { zone: 'G', shift: eveningShift };
   expect(describeBan(residentialBan, homeZone, Date.parse(now)).headline).toBe(
@@ -39,7 +39,7 @@ test.each([
 test('a zone without a shift is told to check the City’s site', () => {
   const homeZone = { zone: 'B/D', shift: undefined };
   expect(describeBan(residentialBan, homeZone, parseTime('12:00')).detail).toBe(
-    'No shift listed for zone B/D. Check the City’s site.'
+    "No shift listed for zone B/D. Check the City's site."
   );
 });
 

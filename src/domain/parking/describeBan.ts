@@ -103,13 +103,13 @@ export function describeBan(
     return {
       headline: `${ban.title} ${period}`,
       detail: zone
-        ? `No shift listed for zone ${zone}. Check the City’s site.`
-        : 'Check your snow zone’s shift before you park',
+        ? `No shift listed for zone ${zone}. Check the City's site.`
+        : "Check your snow zone's shift before you park",
     };
   }
   return hasEnded(shift, now)
     ? {
-        headline: `Zone ${zone}’s shift ended ${formatNearTime(shift.endAt, now)}`,
+        headline: `Zone ${zone}'s shift ended ${formatNearTime(shift.endAt, now)}`,
         detail: `The ban continues in other zones ${period}`,
       }
     : {

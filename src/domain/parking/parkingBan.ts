@@ -30,7 +30,7 @@ export const BAN_DESCRIPTIONS: Record<
     title: 'Residential parking ban',
     summary: 'One 12-hour shift for each snow zone',
     description:
-      'Residential streets are plowed zone by zone. Parking on them is banned during your snow zone’s 12-hour shift, and parked cars can be ticketed and towed.',
+      "Residential streets are plowed zone by zone. Parking on them is banned during your snow zone's 12-hour shift, and parked cars can be ticketed and towed.",
   },
   extended: {
     title: 'Extended winter route ban',
@@ -48,9 +48,9 @@ export const BAN_DESCRIPTIONS: Record<
   },
   unknown: {
     title: 'Parking ban',
-    summary: 'Check the City’s site for streets and hours',
+    summary: "Check the City's site for streets and hours",
     description:
-      'The City has declared a kind of ban that Pegwise doesn’t recognize. Check the City’s site before you park.',
+      "The City has declared a kind of ban that Pegwise doesn't recognize. Check the City's site before you park.",
   },
 };
 

@@ -77,7 +77,7 @@ export function KidsActivitiesScreen(): ReactElement {
       <LinkButton label="Open the Leisure Guide" url={LEISURE_GUIDE_URL} />
       <AppText variant="caption" tone="muted" style={styles.note}>
         These are registered programs, not drop-ins. Spaces can be weeks out of
-        date, so check the ages and spaces on the City’s page.
+        date, so check the ages and spaces on the City's page.
       </AppText>
       <Attribution providerId="city" />
     </View>

@@ -121,7 +121,7 @@ export function HighwayScreen({
                 icon={CircleQuestionMark}
                 tone="neutral"
                 title="No report for this highway"
-                message="That doesn’t mean the road is good. Call 511 before you leave."
+                message="That doesn't mean the road is good. Call 511 before you leave."
               />
             )}
           </FeedContent>

@@ -27,7 +27,7 @@ export function HighwaysScreen(): ReactElement {
         <AdvisoryCard key={advisory.id} advisory={advisory} />
       ))}
       <AppText variant="secondary" tone="muted" style={styles.note}>
-        The worst stretch within 100 km. Crews don’t report around the clock.
+        The worst stretch within 100 km. Crews don't report around the clock.
       </AppText>
       <HighwayStatusList highways={highways} />
       <CameraList

@@ -76,7 +76,7 @@ export function ParkingScreen(): ReactElement {
       )}
       <Notice
         icon={BellOff}
-        text="Pegwise doesn’t send ban notifications, and the City’s list can lag by a day. Posted signs always apply."
+        text="Pegwise doesn't send ban notifications, and the City's list can lag by a day. Posted signs always apply."
       />
 
       {parking.shifts.length > 0 && (
@@ -102,7 +102,7 @@ export function ParkingScreen(): ReactElement {
           </RowGroup>
         </Card>
       </Section>
-      <LinkButton label="Check the City’s site" url={CITY_SNOW_URL} />
+      <LinkButton label="Check the City's site" url={CITY_SNOW_URL} />
       <Attribution providerId="city" />
     </Screen>
   );

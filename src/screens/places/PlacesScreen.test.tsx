@@ -113,7 +113,7 @@ describe('the home', () => {
     await press('Save');
 
     expect(
-      screen.getByText(/doesn’t send ban notifications/)
+      screen.getByText(/doesn't send ban notifications/)
     ).toBeOnTheScreen();
     expect(screen.getByText(/your snow zone is/)).toBeOnTheScreen();
   });

@@ -100,7 +100,7 @@ export function AirQualityScreen(): ReactElement {
           />
           <AppText variant="secondary" tone="muted">
             The higher the number, the greater the risk to your health. The
-            advice here is Pegwise’s summary of the national guidance.
+            advice here is Pegwise's summary of the national guidance.
           </AppText>
         </Card>
       </Section>
