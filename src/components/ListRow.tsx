@@ -45,7 +45,7 @@ export function ListRow({
   const isStacked = useIsCompact() || hasLongValue;
 
   const values = Boolean(value || valueDetail) && (
-    <View style={isStacked ? styles.titleLine : styles.values}>
+    <View style={isStacked ? styles.stackedValues : styles.values}>
       {Boolean(value) && (
         <AppText variant={hasLongValue ? 'secondary' : 'label'} isTabular>
           {value}
@@ -113,5 +113,11 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   title: { flexShrink: 1 },
+  stackedValues: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.lg,
+  },
   values: { alignItems: 'flex-end', gap: 2, maxWidth: '40%' },
 });

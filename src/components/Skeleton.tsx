@@ -36,6 +36,23 @@ export function SkeletonRows({ rowCount = 1 }: RowsProps): ReactElement {
   );
 }
 
+/** The shape of a card that leads with one large reading. */
+export function SkeletonReading(): ReactElement {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.reading}
+    >
+      <SkeletonBlock width="35%" height={48} />
+      <SkeletonBlock width="45%" height={16} />
+      <SkeletonBlock width="80%" height={12} />
+      <SkeletonBlock width="55%" height={12} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   block: { borderRadius: radii.sm },
   row: {
@@ -45,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  reading: { padding: spacing.lg, gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -52,11 +52,12 @@ const TERMS: { kind: TermKind; name: string; rule: string }[] = [
 export function SignalBreakdownScreen(): ReactElement {
   const { result, feeds } = useSignal();
   const { tone } = getLevelStyle(result.level);
+  const scoreText = `Score ${result.score}${result.level ? '' : ' so far'}`;
 
   return (
     <Screen refresh={useRefresh()}>
       <Card isPadded>
-        <SignalHeadline result={result} subtitle={`Score ${result.score}`} />
+        <SignalHeadline result={result} subtitle={scoreText} />
         <SignalScale currentLevel={result.level} />
       </Card>
       {result.missingLabels.length > 0 && !result.isChecking && (

@@ -52,7 +52,7 @@ export function SignalHeadline({
           />
         )}
       </View>
-      <SignalGauge level={result.level} size={isFullSize ? 92 : 76} />
+      <SignalGauge level={result.level} size={isFullSize ? 92 : 64} />
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { ScaleBar } from '../../components/ScaleBar';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SkeletonReading } from '../../components/Skeleton';
 import { useNow } from '../../context/NowContext';
 import { formatInstant } from '../../domain/time/formatTime';
 import {
@@ -43,7 +44,7 @@ export function AirQualityScreen(): ReactElement {
     <Screen refresh={refresh}>
       <OfflineBanner updatedAt={feed.fetchedAt} />
       <Card>
-        <FeedContent feed={feed}>
+        <FeedContent feed={feed} skeleton={<SkeletonReading />}>
           {reading && currentRisk ? (
             <Card isPadded>
               <AppText variant="overline" tone="muted">

@@ -14,6 +14,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SkeletonReading } from '../../components/Skeleton';
 import { useNow } from '../../context/NowContext';
 import { isSourceCurrent } from '../../domain/evidence';
 import {
@@ -23,6 +24,7 @@ import {
 } from '../../domain/weather/conditions';
 import { selectActiveAlerts } from '../../domain/weather/weatherAlert';
 import { useFeed } from '../../hooks/useFeed';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useRefresh } from '../../hooks/useRefresh';
 import { alertsFeed } from '../../services/feeds/weather/alertsFeed';
 import { conditionsFeed } from '../../services/feeds/weather/conditionsFeed';
@@ -35,6 +37,7 @@ const MAX_PERIOD_COUNT = 6;
 
 export function WeatherScreen(): ReactElement {
   const now = useNow();
+  const isCompact = useIsCompact();
   const weather = useFeed(conditionsFeed);
   const alerts = useFeed(alertsFeed);
   const activeAlerts = selectActiveAlerts(alerts.records, now);
@@ -46,7 +49,7 @@ export function WeatherScreen(): ReactElement {
     <Screen refresh={useRefresh()}>
       <OfflineBanner updatedAt={weather.fetchedAt} />
       <Card>
-        <FeedContent feed={weather}>
+        <FeedContent feed={weather} skeleton={<SkeletonReading />}>
           {conditions && <CurrentConditions conditions={conditions} />}
         </FeedContent>
       </Card>
@@ -77,7 +80,9 @@ export function WeatherScreen(): ReactElement {
               {periods.map(({ iconCode, name, summary, tempC }) => (
                 <ListRow
                   key={name}
-                  leading={<IconTile icon={getWeatherIcon(iconCode)} />}
+                  leading={
+                    !isCompact && <IconTile icon={getWeatherIcon(iconCode)} />
+                  }
                   title={name}
                   subtitle={summary}
                   trailing={
