@@ -28,7 +28,6 @@ export function CameraList({ title, selectCameras }: Props): ReactElement {
     <Section title={title}>
       <Card>
         <FeedContent feed={feed}>
-          {' '}
           <RowGroup>
             {cameras.map(({ item: camera, distanceMetres }) => (
               <ListRow
