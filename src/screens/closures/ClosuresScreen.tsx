@@ -128,7 +128,7 @@ export function ClosuresScreen(): ReactElement {
           </Card>
         }
         footer={
-          <View>
+          <View style={styles.footer}>
             {uniq(items?.map(item => item.disruption.source)).map(source => (
               <Attribution key={source} providerId={source} />
             ))}
@@ -141,9 +141,6 @@ export function ClosuresScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: {
-    gap: spacing.xs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  header: { gap: spacing.sm, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm },
 });

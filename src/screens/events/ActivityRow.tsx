@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrapping: { flexWrap: 'wrap' },
   photo: { borderRadius: radii.sm, overflow: 'hidden' },
-  thumbnail: { width: 120 },
+  // Leaves room for the date and time range on one line at 320 points.
+  thumbnail: { width: '30%' },
   widePhoto: { marginBottom: spacing.md },
   text: { gap: 2 },
   flexible: { flex: 1 },

@@ -104,7 +104,7 @@ export function KidsActivitiesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingVertical: spacing.sm },
+  header: { gap: spacing.sm, paddingVertical: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.xs },
   note: { paddingHorizontal: spacing.xs },
 });

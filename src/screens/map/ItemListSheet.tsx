@@ -4,7 +4,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import sortBy from 'lodash-es/sortBy';
 import uniq from 'lodash-es/uniq';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Attribution } from '../../components/Attribution';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,6 +17,7 @@ import type { Coordinates } from '../../domain/geometry/coordinates';
 import { measureDistance } from '../../domain/geometry/distance';
 import { getItemSource, type MapItem } from '../../domain/map/mapItem';
 import type { FeedState } from '../../hooks/useFeed';
+import { spacing } from '../../theme/theme';
 import { MapItemRow } from './MapItemRow';
 
 /** The sheet does not recycle rows, and a view can hold hundreds of items. */
@@ -81,7 +82,7 @@ export function ItemListSheet({
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}
-      <View>
+      <View style={styles.credits}>
         {sources.map(source => (
           <Attribution key={source} providerId={source} />
         ))}
@@ -89,3 +90,7 @@ export function ItemListSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  credits: { gap: spacing.sm },
+});
