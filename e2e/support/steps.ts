@@ -48,10 +48,6 @@ export function typeText(label: Name, text: string): Step {
       .fill(text);
 }
 
-export function waitForText(text: Name): Step {
-  return page => getText(page, text).waitFor();
-}
-
 /** Works at phone width too, where the panel is hidden. */
 export function pressInPanel(name: Name): Step {
   return page =>
