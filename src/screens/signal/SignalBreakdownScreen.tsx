@@ -9,12 +9,16 @@ import { FeedUpdateRow } from '../../components/FeedUpdateRow';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { DISCLAIMER } from '../../config/legalText';
 import type { TermKind } from '../../domain/signal/signalResult';
-import { describeMissingSources } from '../../helpers/feedStatus';
+import {
+  describeMissingSources,
+  getOldestFetchTime,
+} from '../../helpers/feedStatus';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useSignal } from '../../hooks/useSignal';
 import { SignalHeadline } from './SignalHeadline';
@@ -56,6 +60,7 @@ export function SignalBreakdownScreen(): ReactElement {
 
   return (
     <Screen refresh={useRefresh()}>
+      <OfflineBanner updatedAt={getOldestFetchTime(feeds)} />
       <Card isPadded>
         <SignalHeadline result={result} subtitle={scoreText} />
         <SignalScale currentLevel={result.level} />
