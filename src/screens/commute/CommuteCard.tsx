@@ -138,7 +138,7 @@ export function CommuteCard({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: MIN_TARGET_SIZE + spacing.sm,

@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { joinDetails } from '../../domain/text';
 import type { Endpoints } from '../../hooks/useCommuteForm';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useUserData } from '../../hooks/useUserData';
 import { spacing } from '../../theme/theme';
 import { SavedPlaceSheet } from './SavedPlaceSheet';
@@ -54,6 +55,7 @@ export function EndpointFields({
   onChange,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { places } = useUserData();
   const [openField, setOpenField] = useState<Field | null>(null);
   const [request, setRequest] = useState<PlaceRequest | null>(null);
@@ -87,7 +89,9 @@ export function EndpointFields({
       <View key={field.name}>
         <ListRow
           leading={
-            <IconTile icon={field.icon} tone={place ? 'accent' : 'neutral'} />
+            !isCompact && (
+              <IconTile icon={field.icon} tone={place ? 'accent' : 'neutral'} />
+            )
           }
           title={title}
           subtitle={joinDetails(field.label, place?.address)}

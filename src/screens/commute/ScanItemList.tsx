@@ -16,6 +16,7 @@ import {
 import { formatTiming } from '../../domain/disruptions/formatDisruption';
 import { joinDetails } from '../../domain/text';
 import { describePosition } from './describeScan';
+import { useIsNarrow } from './useIsNarrow';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -26,6 +27,7 @@ interface Props {
 export function ScanItemList({ items }: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
   // The button takes a row, so it never stands in for a single item.
   const isCollapsible = items.length > COLLAPSED_ROW_COUNT + 1;
@@ -51,6 +53,7 @@ export function ScanItemList({ items }: Props): ReactElement {
             subtitle={joinDetails(disruption.summary, disruption.dailyHours)}
             value={describePosition(item)}
             valueDetail={formatTiming(disruption, now)}
+            hasLongValue={isNarrow}
             onPress={() =>
               navigation.navigate('DisruptionDetail', {
                 disruptionId: disruption.id,

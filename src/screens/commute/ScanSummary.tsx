@@ -9,7 +9,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { TILE_SIZE } from '../../components/IconTile';
 import { useTheme } from '../../context/ThemeContext';
@@ -25,9 +24,7 @@ import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, type ToneName } from '../../theme/theme';
 import { CLEAR_DETAIL, describeItems } from './describeScan';
-
-/** Below this, "12 disruptions" wraps beside the length. */
-const MIN_TWO_COLUMN_WIDTH = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -70,9 +67,14 @@ function describeStatus(
   }
 }
 
+/** Keeps each number on the same line as the word that follows it. */
+function preventNumberBreaks(text: string): string {
+  return text.replace(/(\d) (?=\w)/g, `$1${NO_BREAK_SPACE}`);
+}
+
 export function ScanSummary({ scan }: Props): ReactElement {
   const { tones } = useTheme();
-  const isNarrow = useSafeAreaFrame().width < MIN_TWO_COLUMN_WIDTH;
+  const isNarrow = useIsNarrow();
   const isCompact = useIsCompact() || isNarrow;
   const status = getScanStatus(scan.items, scan.evidence);
   const { icon: Icon, tone } = STATUS_STYLES[status];
@@ -94,10 +96,10 @@ export function ScanSummary({ scan }: Props): ReactElement {
         <AppText variant="section" tone={tone}>
           {title}
         </AppText>
-        <AppText variant="secondary">{detail}</AppText>
+        <AppText variant="secondary">{preventNumberBreaks(detail)}</AppText>
         {isCompact && (
           <AppText variant="secondary">
-            {joinDetails(routeName, length.replace(' ', NO_BREAK_SPACE))}
+            {joinDetails(routeName, preventNumberBreaks(length))}
           </AppText>
         )}
       </View>

@@ -40,7 +40,7 @@ export function TripEndScreen({
         label={
           end === 'origin' ? 'Search for a start' : 'Search for a destination'
         }
-        placeholder="Address, place or stop number"
+        placeholder="Address or stop"
         onSelect={selectPoint}
         emptyQueryContent={
           <>
