@@ -26,6 +26,7 @@ function DateTile({
 }: TileProps): ReactElement {
   const { colors, tones } = useTheme();
   const isCompact = useIsCompact();
+  const iconSize = isCompact ? 24 : 15;
   return (
     <View
       accessible
@@ -46,7 +47,7 @@ function DateTile({
       <View style={styles.icons}>
         {streams.map(stream => {
           const { icon: Icon, tone } = STREAM_STYLES[stream];
-          return <Icon key={stream} size={15} color={tones[tone].text} />;
+          return <Icon key={stream} size={iconSize} color={tones[tone].text} />;
         })}
       </View>
     </View>

@@ -2,6 +2,7 @@
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { useNow } from '../../context/NowContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,6 +16,8 @@ import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
 import { radii, spacing } from '../../theme/theme';
 import { CartDrawing } from './CartDrawing';
 
+const MIN_WIDTH_FOR_LARGE_CARTS = 340;
+
 interface Props {
   pickup: Pickup;
 }
@@ -23,8 +26,9 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
   const backgroundColor = useTheme().tones.accent.tint;
   const countdown = formatCountdown(date, useNow());
   const timeNote = useWinnipegTimeNote();
-  // Two carts fit beside "2 days". A long word or a third container needs
-  // smaller drawings, and both together need smaller text too.
+  // Two carts fit beside "2 days". A narrow phone, a long word or a third
+  // container needs smaller drawings; the last two together need smaller text.
+  const isNarrow = useSafeAreaFrame().width < MIN_WIDTH_FOR_LARGE_CARTS;
   const isLongWord = countdown === 'Tomorrow';
   const hasAllStreams = streams.length === STREAMS.length;
   return (
@@ -52,7 +56,7 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
           <CartDrawing
             key={stream}
             stream={stream}
-            width={isLongWord || hasAllStreams ? 42 : 56}
+            width={isNarrow || isLongWord || hasAllStreams ? 42 : 56}
           />
         ))}
       </View>

@@ -117,7 +117,7 @@ export function PlaceForm({
           <TextField
             ref={label.ref}
             label="Name"
-            placeholder="What do you call this place?"
+            placeholder="Name this place"
             value={label.value}
             error={errors.label?.message}
             onChangeText={label.onChange}

@@ -23,6 +23,9 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
   const origin = useReferencePosition();
   const isHome = usePreferences().homePlaceId === place.id;
   const isOrigin = isHome && origin.source === 'home';
+  const distance = isOrigin
+    ? undefined
+    : formatDistance(measureDistance(origin, place));
   return (
     <ListRow
       leading={
@@ -34,10 +37,8 @@ export function PlaceRow({ place, onPress }: Props): ReactElement {
       title={place.label}
       tag={isHome && place.label !== HOME_LABEL ? HOME_LABEL : undefined}
       subtitle={place.address === place.label ? undefined : place.address}
-      value={
-        isOrigin ? undefined : formatDistance(measureDistance(origin, place))
-      }
-      hasChevron
+      value={distance}
+      hasChevron={distance === undefined}
       onPress={onPress}
     />
   );
