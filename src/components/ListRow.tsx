@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   stackedValues: {
     flexDirection: 'row',
     flexWrap: 'wrap',
