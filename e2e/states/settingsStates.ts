@@ -12,7 +12,7 @@ export const SETTINGS_STATES: ScreenState[] = [
   { name: 'collection.summer', query: 'scenario=summer', steps: toCollection },
   {
     name: 'collection.holiday',
-    query: 'now=2027-12-27T13:00:00Z',
+    query: 'now=2026-11-09T14:00:00Z',
     steps: toCollection,
   },
   { name: 'collection.empty', query: 'profile=onboarded', steps: toCollection },
