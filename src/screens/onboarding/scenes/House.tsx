@@ -2,7 +2,8 @@
 
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { formatTransform, type PartProps, ROUND_STROKE } from './sceneParts';
+import { ROUND_STROKE } from '../../../components/illustrations/shapes';
+import { formatTransform, type PartProps } from './sceneParts';
 import { useScenePalette } from './useScenePalette';
 
 interface Props extends PartProps {

@@ -3,15 +3,10 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
+import { ROUND_STROKE } from '../../../components/illustrations/shapes';
 import { House } from './House';
 import { Scene } from './Scene';
-import {
-  Cloud,
-  formatTransform,
-  type PartProps,
-  ROUND_STROKE,
-  Spruce,
-} from './sceneParts';
+import { Cloud, formatTransform, type PartProps, Spruce } from './sceneParts';
 import { useScenePalette } from './useScenePalette';
 
 interface CartProps extends PartProps {

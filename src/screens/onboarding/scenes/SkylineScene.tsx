@@ -4,8 +4,9 @@
 import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { ROUND_STROKE } from '../../../components/illustrations/shapes';
 import { FULL_WIDTH, Scene } from './Scene';
-import { Cloud, ROUND_STROKE, Spruce, Sun, Tower } from './sceneParts';
+import { Cloud, Spruce, Sun, Tower } from './sceneParts';
 import { useScenePalette } from './useScenePalette';
 
 const CABLES_PATH = range(7)

@@ -3,6 +3,7 @@
 import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { ROUND_STROKE } from '../../../components/illustrations/shapes';
 import { useScenePalette } from './useScenePalette';
 
 export interface PartProps {
@@ -10,12 +11,6 @@ export interface PartProps {
   y: number;
   scale?: number;
 }
-
-export const ROUND_STROKE = {
-  fill: 'none',
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-} as const;
 
 export function formatTransform({ x, y, scale = 1 }: PartProps): string {
   return `translate(${x} ${y}) scale(${scale})`;

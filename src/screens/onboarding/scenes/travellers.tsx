@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
 import type { TravelMode } from '../../../domain/travelMode';
-import { ROUND_STROKE } from './sceneParts';
+import { ROUND_STROKE } from '../../../components/illustrations/shapes';
 import { useScenePalette } from './useScenePalette';
 
 function Wheel({ x }: { x: number }): ReactElement {
