@@ -1,15 +1,17 @@
 // A feed that discards what it fetched for earlier parameters. A permanent
 // snapshot would otherwise outlive the home that it describes.
 
-import { hashKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '../context/SessionContext';
 import type {
   FeedDefinition,
   FeedRecord,
 } from '../services/feeds/feedDefinition';
-import { FEED_QUERY_KEY_PREFIX } from '../services/session/queryKeys';
-import { evictCachedFeed } from '../services/storage/feedCacheEviction';
+import {
+  FEED_QUERY_KEY_PREFIX,
+  getParamsKey,
+} from '../services/session/queryKeys';
+import { evictCachedFeed } from '../services/storage/feedCacheRepository';
 import { type FeedState, useFeed } from './useFeed';
 
 /** Only one mounted component may call this for a given `feed`. */
@@ -19,7 +21,7 @@ export function useEvictingFeed<Item extends FeedRecord, Params>(
 ): FeedState<Item> {
   const { database, queryClient } = useSession();
   const state = useFeed(feed, params);
-  const paramsKey = hashKey([params]);
+  const paramsKey = getParamsKey(params);
 
   useEffect(() => {
     queryClient.removeQueries({

@@ -1,13 +1,16 @@
 // The React Query options of a feed, and the refresh of all feeds.
 
 import {
-  hashKey,
   type Query,
   type QueryClient,
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { AppDependencies } from '../appDependencies';
-import { FEED_QUERY_KEY_PREFIX, getFeedQueryKey } from '../session/queryKeys';
+import {
+  FEED_QUERY_KEY_PREFIX,
+  getFeedQueryKey,
+  getParamsKey,
+} from '../session/queryKeys';
 import type { Session } from '../session/session';
 import {
   type CachedFeed,
@@ -60,7 +63,7 @@ export function buildFeedQuery<Item extends FeedRecord, Params>(
   { database, feedClient, queryClient }: Session,
   { cityDatabase, clock }: AppDependencies
 ): UseQueryOptions<FeedSnapshot<Item>> {
-  const paramsKey = hashKey([params]);
+  const paramsKey = getParamsKey(params);
   const queryKey = getFeedQueryKey(feed.id, paramsKey);
   const { isDeferred, minRefreshIntervalMs = 0, retention } = feed;
   const maxAgeMs = Math.max(REFRESH_INTERVAL_MS, minRefreshIntervalMs);

@@ -8,6 +8,10 @@ import type { SqlDatabase, SqlReader, SqlStatement } from './sqlDatabase';
 /** Five parameters a row, within SQLite's limit of 999 a statement. */
 const ROWS_PER_INSERT = 190;
 
+const DELETE_ORPHANED_RECORDS: SqlStatement = {
+  sql: 'DELETE FROM feed_records WHERE feed_id NOT IN (SELECT feed_id FROM feed_snapshots)',
+};
+
 export interface CachedFeed {
   feedId: string;
   /** The serialized request parameters that `snapshot` answers. */
@@ -145,8 +149,21 @@ export function purgeExpiredFeeds(
       sql: 'DELETE FROM feed_snapshots WHERE expires_at <= ?',
       parameters: [toIsoInstant(now)],
     },
+    DELETE_ORPHANED_RECORDS,
+  ]);
+}
+
+/** Deletes the snapshot of `feedId` unless its key is `currentParamsKey`. */
+export function evictCachedFeed(
+  database: SqlDatabase,
+  feedId: string,
+  currentParamsKey: string
+): Promise<void> {
+  return database.executeBatch([
     {
-      sql: 'DELETE FROM feed_records WHERE feed_id NOT IN (SELECT feed_id FROM feed_snapshots)',
+      sql: 'DELETE FROM feed_snapshots WHERE feed_id = ? AND params_key <> ?',
+      parameters: [feedId, currentParamsKey],
     },
+    DELETE_ORPHANED_RECORDS,
   ]);
 }
