@@ -6,16 +6,24 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Refresh } from '../hooks/useRefresh';
 import { spacing } from '../theme/theme';
+import { ProgressiveChildren } from './ProgressiveChildren';
 
 interface Props {
   /** A tab has no native header above it, and the tab bar below it. */
   isTab?: boolean;
   /** Enables pull to refresh. */
   refresh?: Refresh;
+  /** On a long screen, the number of children that fill the viewport. */
+  initialChildCount?: number;
   children: ReactNode;
 }
 
-export function Screen({ isTab, refresh, children }: Props): ReactElement {
+export function Screen({
+  isTab,
+  refresh,
+  initialChildCount,
+  children,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -38,7 +46,9 @@ export function Screen({ isTab, refresh, children }: Props): ReactElement {
           { paddingBottom: spacing.xl + (isTab ? 0 : insets.bottom) },
         ]}
       >
-        {children}
+        <ProgressiveChildren initialCount={initialChildCount}>
+          {children}
+        </ProgressiveChildren>
       </ScrollView>
     </View>
   );

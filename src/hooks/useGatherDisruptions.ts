@@ -70,6 +70,11 @@ export function useGatherDisruptions(): Disruptions {
     ]
   );
 
+  const events = useMemo(
+    () => deriveMajorEvents(closures.records),
+    [closures.records]
+  );
+
   return useMemo(() => {
     const roadFeeds = [closures, ...province.feeds];
     const newIds = collectNewIds([...roadFeeds, bans, ...transit.feeds], now);
@@ -80,9 +85,7 @@ export function useGatherDisruptions(): Disruptions {
         .map(item =>
           newIds.has(item.disruption.id) ? { ...item, isNew: true } : item
         ),
-      majorEvents: deriveMajorEvents(closures.records).filter(event =>
-        isListed(event, now)
-      ),
+      majorEvents: events.filter(event => isListed(event, now)),
       transitNotices: transit.notices,
       feedsByCategory: {
         roads: roadFeeds,
@@ -96,5 +99,5 @@ export function useGatherDisruptions(): Disruptions {
         walker: [closures],
       },
     };
-  }, [bans, closures, measured, now, position, province, transit]);
+  }, [bans, closures, events, measured, now, position, province, transit]);
 }

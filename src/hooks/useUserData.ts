@@ -13,22 +13,30 @@ import { loadUserData, type UserData } from '../services/storage/userData';
 
 type UserDataWrite = (database: SqlDatabase) => Promise<void>;
 
-export function useUserData(): UserData {
+/** The caller renders again only when the result of `select` changes. */
+function useSelectedUserData<Value>(select: (data: UserData) => Value): Value {
   const { database, initialUserData } = useSession();
   return useQuery({
     queryKey: USER_DATA_QUERY_KEY,
     queryFn: () => loadUserData(database),
     initialData: initialUserData,
+    select,
   }).data;
 }
 
+export function useUserData(): UserData {
+  return useSelectedUserData(data => data);
+}
+
 export function usePreferences(): Preferences {
-  return useUserData().preferences;
+  return useSelectedUserData(data => data.preferences);
 }
 
 export function useHomePlace(): Place | null {
-  const { places, preferences } = useUserData();
-  return places.find(place => place.id === preferences.homePlaceId) ?? null;
+  return useSelectedUserData(
+    ({ places, preferences }) =>
+      places.find(place => place.id === preferences.homePlaceId) ?? null
+  );
 }
 
 /**

@@ -7,7 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { useTheme } from '../context/ThemeContext';
@@ -31,6 +31,20 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Collection: Trash,
 };
 
+interface TabIconProps {
+  name: keyof TabParamList;
+  color: string;
+}
+
+// The bar draws two icons a tab, and renders on every change of tab.
+const TabIcon = memo(function TabIcon({
+  name,
+  color,
+}: TabIconProps): ReactElement {
+  const Icon = TAB_ICONS[name];
+  return <Icon size={24} color={color} />;
+});
+
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -39,22 +53,19 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => (
         <ScreenBoundary>{children}</ScreenBoundary>
       )}
-      screenOptions={({ route }) => {
-        const Icon = TAB_ICONS[route.name];
-        return {
-          headerShown: false,
-          tabBarAccessibilityLabel: route.name,
-          tabBarInactiveTintColor: colors.secondaryText,
-          tabBarLabelPosition: 'below-icon',
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-          tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
-          tabBarLabel: ({ color }) => (
-            <AppText variant="tab" style={{ color }}>
-              {route.name}
-            </AppText>
-          ),
-        };
-      }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIcon: ({ color }) => <TabIcon name={route.name} color={color} />,
+        tabBarLabel: ({ color }) => (
+          <AppText variant="tab" style={{ color }}>
+            {route.name}
+          </AppText>
+        ),
+      })}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Closures" component={ClosuresScreen} />

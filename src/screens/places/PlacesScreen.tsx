@@ -32,7 +32,7 @@ export function PlacesScreen(): ReactElement {
   const { places, preferences } = useUserData();
   const home = useHomePlace();
   const origin = useReferencePosition();
-  const otherPlaces = places.filter(place => place !== home);
+  const otherPlaces = places.filter(place => place.id !== home?.id);
 
   const addPlace = (): void => navigation.navigate('AddPlace');
   const renderRow = (place: Place): ReactElement => (
@@ -44,7 +44,7 @@ export function PlacesScreen(): ReactElement {
   );
 
   return (
-    <Screen>
+    <Screen initialChildCount={3}>
       <Card>
         <Touchable onPress={addPlace} style={styles.search}>
           <Search size={18} color={colors.secondaryText} />

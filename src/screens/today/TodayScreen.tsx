@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardBoundary } from '../../components/CardBoundary';
@@ -34,6 +34,7 @@ import { TransitCard } from '../transit/TransitCard';
 import { WeatherSection } from '../weather/WeatherSection';
 import { NearbyCard } from './NearbyCard';
 
+// Constant elements, so that a change of the signal does not render them again.
 const LOWER_CARDS = [
   { subject: 'transit', Card: TransitCard },
   { subject: 'parking bans', Card: ParkingCard },
@@ -42,15 +43,17 @@ const LOWER_CARDS = [
   { subject: 'kids activities', Card: KidsActivitiesCard },
   { subject: 'police news', Card: PoliceNewsCard },
   { subject: 'highways', Card: HighwaysCard },
-];
+].map(({ subject, Card }) => (
+  <CardBoundary key={subject} subject={subject}>
+    <Card />
+  </CardBoundary>
+));
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const refresh = useRefresh();
   const { result, feeds } = useSignal();
-  // The cards below the fold render after the first frame has been shown.
-  const lowerCards = useDeferredValue(LOWER_CARDS, []);
   const timeNote = useWinnipegTimeNote();
   const updatedAt = getOldestFetchTime(feeds);
   const ageText =
@@ -59,7 +62,7 @@ export function TodayScreen(): ReactElement {
       : `Updated ${formatInstant(updatedAt, now)}`;
 
   return (
-    <Screen isTab refresh={refresh}>
+    <Screen isTab refresh={refresh} initialChildCount={6}>
       <ScreenHeader
         overline={joinDetails(
           formatLongDate(toCalendarDate(now)),
@@ -94,11 +97,7 @@ export function TodayScreen(): ReactElement {
       <CardBoundary subject="nearby disruptions">
         <NearbyCard scoringFeeds={feeds} />
       </CardBoundary>
-      {lowerCards.map(({ subject, Card }) => (
-        <CardBoundary key={subject} subject={subject}>
-          <Card />
-        </CardBoundary>
-      ))}
+      {LOWER_CARDS}
       <AppText variant="caption" tone="muted" style={styles.disclaimer}>
         {DISCLAIMER}
       </AppText>
