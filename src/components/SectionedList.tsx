@@ -1,13 +1,12 @@
 // A long list under headings. Rows are recycled, and adjacent ones join into
 // one card.
 
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Refresh } from '../hooks/useRefresh';
 import { radii, spacing } from '../theme/theme';
+import { RecyclingList } from './RecyclingList';
 import { Divider } from './RowGroup';
 import { SectionHeader } from './SectionHeader';
 
@@ -51,8 +50,6 @@ export function SectionedList<Item>({
 }: Props<Item>): ReactElement {
   const { colors } = useTheme();
   const entries = useMemo(() => sections.flatMap(toEntries), [sections]);
-  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
-  useScrollToTop(listRef);
 
   function renderEntry({ item: entry }: { item: Entry<Item> }): ReactElement {
     if (typeof entry === 'string') {
@@ -73,19 +70,14 @@ export function SectionedList<Item>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <RecyclingList
       data={entries}
       keyExtractor={entry =>
         typeof entry === 'string' ? entry : getKey(entry.item)
       }
       getItemType={entry => typeof entry}
       renderItem={renderEntry}
-      // Filtering and ranking reorder the rows, so none is worth anchoring to.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshing={refresh?.isRefreshing}
-      onRefresh={refresh?.refresh}
+      refresh={refresh}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}

@@ -1,6 +1,5 @@
 // Children's programs with a class this week and open spaces, nearest first.
 
-import { FlashList } from '@shopify/flash-list';
 import ToyBrick from 'lucide-react-native/icons/toy-brick';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { LinkButton } from '../../components/LinkButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoFeedContent } from '../../components/PhotoFeedContent';
+import { RecyclingList } from '../../components/RecyclingList';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import type { EventCategory } from '../../domain/events/formatEvent';
 import { joinDetails } from '../../domain/text';
@@ -84,15 +84,13 @@ export function KidsActivitiesScreen(): ReactElement {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={shownItems}
       keyExtractor={item => item.activity.id}
       renderItem={({ item, index }) => (
         <ActivityRow item={item} index={index} />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={refresh.isRefreshing}
-      onRefresh={refresh.refresh}
+      refresh={refresh}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.xl + insets.bottom,
