@@ -10,15 +10,15 @@ import {
 } from '../../domain/commutes/scanCommute';
 import { getDisruptionKind } from '../../domain/disruptions/disruptionMarker';
 import { toCoordinates } from '../../domain/geometry/coordinates';
-import { measureDistance } from '../../domain/geometry/distance';
 import type { MapLine, MapMarker } from '../../domain/map/mapScene';
+import { removeOverlaps } from '../../domain/map/removeOverlaps';
 import type { NamedPoint } from '../../domain/places/place';
 import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { darkTheme } from '../../theme/theme';
 
 export const SMALL_MAP_HEIGHT = 180;
 
-/** The least distance between two pins, as a share of the distance between the ends. */
+/** The least distance between two pins, as a share of their bounds' diagonal. */
 const SMALL_MAP_PIN_SPACING = 0.25;
 const FULL_MAP_PIN_SPACING = 0.08;
 
@@ -42,17 +42,6 @@ function toItemMarkers({ disruption, approach }: ScanItem): MapMarker[] {
   return approach
     ? [{ id, kind, label, ...toCoordinates(approach.position) }]
     : [];
-}
-
-/** Drops each marker that would cover an earlier one. */
-function removeOverlaps(markers: MapMarker[], minMetres: number): MapMarker[] {
-  const kept: MapMarker[] = [];
-  for (const marker of markers) {
-    if (kept.every(other => measureDistance(marker, other) >= minMetres)) {
-      kept.push(marker);
-    }
-  }
-  return kept;
 }
 
 export function CommuteMapView({
@@ -91,7 +80,7 @@ export function CommuteMapView({
           toEndMarker('destination', destination),
           ...pinnedItems.flatMap(toItemMarkers),
         ],
-        measureDistance(origin, destination) * spacing
+        spacing
       )}
       lines={[
         ...detourLines,

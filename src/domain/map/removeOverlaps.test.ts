@@ -1,0 +1,24 @@
+import { removeOverlaps } from './removeOverlaps';
+
+function buildMarker(id: string, lat: number) {
+  return { id, kind: 'place' as const, label: id, lat, lon: -97.14 };
+}
+
+test('of two overlapping markers, the earlier one is kept', () => {
+  const markers = [
+    buildMarker('home', 49.8),
+    buildMarker('gym', 49.81),
+    buildMarker('work', 49.9),
+  ];
+
+  expect(removeOverlaps(markers, 0.25).map(({ id }) => id)).toEqual([
+    'home',
+    'work',
+  ]);
+});
+
+test('close markers are kept when they alone set the scale', () => {
+  const markers = [buildMarker('home', 49.8), buildMarker('gym', 49.81)];
+
+  expect(removeOverlaps(markers, 0.25)).toHaveLength(2);
+});
