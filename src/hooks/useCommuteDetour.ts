@@ -1,7 +1,6 @@
 // The way around the full closures that lie on a commute's route.
 
-import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken } from '@tanstack/react-query';
 import { useDependencies } from '../context/DependenciesContext';
 import { isImpassable, listClosedLines } from '../domain/commutes/fullClosures';
 import type { ScanCandidate, ScanItem } from '../domain/commutes/scanCommute';
@@ -10,6 +9,7 @@ import type { LonLat } from '../domain/geometry/coordinates';
 import type { TripEnds } from '../domain/transit/itinerary';
 import type { TravelMode } from '../domain/travelMode';
 import { findDetourLine } from '../services/commutes/commuteRoutes';
+import { useFocusedQuery } from './useFocusedQuery';
 
 export interface Detour {
   /** The closures on the route, in travel order. */
@@ -39,12 +39,11 @@ export function useCommuteDetour(
     .map(item => item.disruption)
     .filter(isImpassable);
 
-  const { data, isPending } = useQuery({
+  const { data, isPending } = useFocusedQuery({
     queryKey: ['detour', ends, mode, allClosures.map(listClosedLines)],
     queryFn: isBlocked
       ? () => findDetourLine(cityDatabase, { ...ends, mode }, allClosures)
       : skipToken,
-    enabled: useIsFocused(),
   });
   return isBlocked ? { closures, isPending, line: data ?? null } : null;
 }

@@ -1,7 +1,6 @@
 // A commute's line: the stored one while it is valid, otherwise a new one,
 // which is then stored. Street routing runs only while the screen is focused.
 
-import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import isEqual from 'lodash-es/isEqual';
 import { useEffect, useMemo } from 'react';
@@ -22,6 +21,7 @@ import { closuresFeed } from '../services/feeds/city/closuresFeed';
 import { tripPlanFeed } from '../services/feeds/transit/tripPlanFeed';
 import { replaceCommuteRoute } from '../services/storage/commuteRepository';
 import { type FeedState, useFeed } from './useFeed';
+import { useFocusedQuery } from './useFocusedQuery';
 import { useWriteUserData } from './useUserData';
 
 export type MissingRouteReason =
@@ -64,7 +64,7 @@ function useStreetRoute(
     () => route !== null && !isRouteOutdated(route, closures, hasClosureData),
     [closures, hasClosureData, route]
   );
-  const { data, isError } = useQuery({
+  const { data, isError } = useFocusedQuery({
     queryKey: [
       'likelyRoute',
       ends,
@@ -75,7 +75,6 @@ function useStreetRoute(
       mode === 'transit' || isStoredRouteValid
         ? skipToken
         : () => findLikelyRoute(cityDatabase, { ...ends, mode }, closures),
-    enabled: useIsFocused(),
   });
 
   const reason = data === null ? 'noStreetRoute' : 'pending';

@@ -3,7 +3,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Attribution } from '../../components/Attribution';
@@ -34,7 +34,7 @@ interface Props extends LocatedCommute {
   candidates: ScanCandidate[];
 }
 
-export function CommuteCard({
+export const CommuteCard = memo(function CommuteCard({
   commute,
   origin,
   destination,
@@ -133,7 +133,7 @@ export function CommuteCard({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { ProgressiveChildren } from '../../components/ProgressiveChildren';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -32,13 +33,15 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { EmergencyPlanNotice } from '../transit/EmergencyPlanNotice';
 import { CommuteCard } from './CommuteCard';
 import { NoCommutes } from './NoCommutes';
+import { useIsNarrow } from './useIsNarrow';
 
 export function CommuteScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const refresh = useRefresh();
   const isOnline = useIsOnline();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
+  const isCompact = useIsCompact() || isNarrow;
   const commutes = useLocatedCommutes();
   const { feedsByMode } = useDisruptions();
   const candidates = useScanCandidates();
@@ -48,7 +51,7 @@ export function CommuteScreen(): ReactElement {
   const updatedAt = getOldestFetchTime(feeds);
   const hasCommutes = commutes.length > 0;
   const addCommute = (): void => navigation.navigate('CommuteForm');
-  // With large text it follows the commutes, which it would push off the screen.
+  // In a compact layout it follows the commutes, which it would push off the screen.
   const plannerCard = (
     <Card>
       <ListRow
@@ -91,11 +94,13 @@ export function CommuteScreen(): ReactElement {
       )}
       {!hasCommutes && <NoCommutes onAdd={addCommute} />}
       {!isCompact && plannerCard}
-      {commutes.map(({ commute, ...ends }) => (
-        <CardBoundary key={commute.id} subject={commute.label}>
-          <CommuteCard commute={commute} {...ends} candidates={candidates} />
-        </CardBoundary>
-      ))}
+      <ProgressiveChildren initialCount={1}>
+        {commutes.map(({ commute, ...ends }) => (
+          <CardBoundary key={commute.id} subject={commute.label}>
+            <CommuteCard commute={commute} {...ends} candidates={candidates} />
+          </CardBoundary>
+        ))}
+      </ProgressiveChildren>
       {hasCommutes && isCompact && (
         <Button
           kind="secondary"
