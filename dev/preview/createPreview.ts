@@ -8,6 +8,8 @@ import { getCityDataDate } from '../../src/services/cityDatabase/cityMetadata';
 import type { SqlReader } from '../../src/services/storage/sqlDatabase';
 import { createDemoCityDatabase } from '../demoCity/demoCityDatabase';
 import { SCENARIOS } from '../fixtures/fixture';
+import { loadFixtureNetwork } from '../fixtures/fixtureNetwork';
+import { loadBasemap } from '../map/basemapTiles';
 import {
   CITY_DATABASE_PATH,
   PREVIEW_DATA_PATH,
@@ -31,6 +33,16 @@ export interface Preview {
 async function fetchBuiltCity(sqlJs: SqlJsStatic): Promise<SqlReader> {
   const bytes = await (await fetch(CITY_DATABASE_PATH)).arrayBuffer();
   return wrapSqlJsDatabase(new sqlJs.Database(new Uint8Array(bytes)));
+}
+
+/** sql.js blocks the current frame; a phone's SQLite replies in a later task. */
+function deferReplies(database: SqlReader): SqlReader {
+  return {
+    async queryRows(sql, parameters) {
+      await new Promise(resolve => setTimeout(resolve));
+      return database.queryRows(sql, parameters);
+    },
+  };
 }
 
 /** Applies the settings that can change while the app runs. */
@@ -57,9 +69,15 @@ export async function createPreview(
     fetch(PREVIEW_DATA_PATH).then<PreviewData>(response => response.json()),
   ]);
   const isBuiltCity = hasCityDatabase && settings.city === 'built';
-  const cityDatabase = isBuiltCity
-    ? await fetchBuiltCity(sqlJs)
-    : createDemoCityDatabase(sqlJs);
+  const cityDatabase = deferReplies(
+    isBuiltCity ? await fetchBuiltCity(sqlJs) : createDemoCityDatabase(sqlJs)
+  );
+
+  // On a phone this is the work of Google's map and of Transit's server.
+  await Promise.all([
+    loadBasemap(cityDatabase),
+    loadFixtureNetwork(cityDatabase),
+  ]);
 
   const isLive = settings.scenario === 'live';
   const scenario = settings.scenario === 'live' ? 'clear' : settings.scenario;

@@ -164,9 +164,11 @@ body {
   margin-left: -29px !important;
 }
 
-/* On a phone a covered screen keeps its layout. React Navigation's web stack
-   removes it, and a list whose rows then measure 0 renders all of them. */
-.phone div[aria-hidden='true'][style*='display: none'] {
+/* On a phone a covered screen or an inactive tab keeps its layout and is not
+   drawn. React Navigation's web stack discards the first one's layout, so that
+   a list whose rows measure 0 renders all of them, and keeps drawing the second. */
+.phone div[aria-hidden='true'][style*='display: none'],
+.phone div[style*='z-index: -1'] > div[aria-hidden='true'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
