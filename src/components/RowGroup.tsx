@@ -10,6 +10,10 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { spacing } from '../theme/theme';
+import { ProgressiveChildren } from './ProgressiveChildren';
+
+/** About one viewport of rows. */
+const INITIAL_ROW_COUNT = 8;
 
 interface Props {
   children: ReactNode;
@@ -24,12 +28,14 @@ export function RowGroup({ children }: Props): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      <ProgressiveChildren initialCount={INITIAL_ROW_COUNT}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </ProgressiveChildren>
     </View>
   );
 }
