@@ -11,6 +11,7 @@ import {
   useLocatedCommutes,
   useScanCandidates,
 } from '../../hooks/useCommuteScan';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/theme';
 import { CommuteMapView } from './CommuteMapView';
@@ -21,6 +22,7 @@ import { ScanSummary } from './ScanSummary';
 
 function CommuteMap({ commute, ...ends }: LocatedCommute): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const scan = useCommuteScan(commute, ends, useScanCandidates());
   if (!scan.route) {
@@ -32,7 +34,11 @@ function CommuteMap({ commute, ...ends }: LocatedCommute): ReactElement {
         <CommuteMapView scan={scan} {...ends} isFullScreen />
       </View>
       <ScrollView
-        style={[styles.panel, { backgroundColor: colors.card }]}
+        style={[
+          styles.panel,
+          isCompact && styles.tallPanel,
+          { backgroundColor: colors.card },
+        ]}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <ScanSummary scan={scan} />
@@ -60,5 +66,6 @@ export function CommuteMapScreen({
 const styles = StyleSheet.create({
   map: { flex: 1 },
   panel: { flexGrow: 0, maxHeight: '45%' },
+  tallPanel: { maxHeight: '62%' },
   attribution: { paddingHorizontal: spacing.md },
 });
