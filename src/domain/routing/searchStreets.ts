@@ -109,29 +109,39 @@ function linkTripEnds(
   }
 }
 
-function buildGraph(tiles: StreetTile[], request: RouteRequest): StreetGraph {
-  const { mode, blockedLines = [] } = request;
-  const origin = toLonLat(request.origin);
-  const destination = toLonLat(request.destination);
-  const graph: StreetGraph = createGraph();
-  graph.addNode(ORIGIN_ID, origin);
-  graph.addNode(DESTINATION_ID, destination);
+function addStreets(
+  graph: StreetGraph,
+  tiles: StreetTile[],
+  edges: OpenEdge[]
+): void {
   for (const { nodes } of tiles) {
     nodes.forEach(([id, lon, lat]) => graph.addNode(id, [lon, lat]));
   }
-  const edgesByCell = groupOpenEdges(tiles, mode, blockedLines);
-  for (const edge of [...edgesByCell.values()].flat()) {
+  for (const edge of edges) {
     addLink(graph, edge.fromId, edge.toId, edge);
     if (!edge.isOneWay) {
       addLink(graph, edge.toId, edge.fromId, edge);
     }
   }
+}
+
+/** Discards the links of an earlier snap: `edgesByCell` may hold a nearer street. */
+function replaceTripEnds(
+  graph: StreetGraph,
+  edgesByCell: Map<number, OpenEdge[]>,
+  request: RouteRequest
+): void {
+  const origin = toLonLat(request.origin);
+  const destination = toLonLat(request.destination);
+  graph.removeNode(ORIGIN_ID);
+  graph.removeNode(DESTINATION_ID);
+  graph.addNode(ORIGIN_ID, origin);
+  graph.addNode(DESTINATION_ID, destination);
   linkTripEnds(
     graph,
     snapToStreets(origin, edgesByCell),
     snapToStreets(destination, edgesByCell)
   );
-  return graph;
 }
 
 function decodeLink({ fromId, data }: Link<LinkData>): LonLat[] {
@@ -146,12 +156,10 @@ function removeRepeatedPositions(line: LonLat[]): LonLat[] {
   });
 }
 
-/** Returns null when `tiles` hold no route between the request's points. */
-export function searchStreets(
-  tiles: StreetTile[],
+function findCheapestRoute(
+  graph: StreetGraph,
   request: RouteRequest
 ): StreetRoute | null {
-  const graph = buildGraph(tiles, request);
   const pathFinder = nba(graph, {
     oriented: true,
     distance: (_from, _to, link) => link.data.cost,
@@ -173,4 +181,25 @@ export function searchStreets(
     toLonLat(request.destination),
   ];
   return { line, distanceMetres: Math.round(cityRuler.lineDistance(line)) };
+}
+
+/**
+ * Returns a function that adds `tiles` to those of its earlier calls and
+ * searches them all. Its result is null when they hold no route for `request`.
+ */
+export function createStreetSearch(
+  request: RouteRequest
+): (tiles: StreetTile[]) => StreetRoute | null {
+  const { mode, blockedLines = [] } = request;
+  const graph: StreetGraph = createGraph();
+  const edgesByCell = new Map<number, OpenEdge[]>();
+  return tiles => {
+    const addedEdgesByCell = groupOpenEdges(tiles, mode, blockedLines);
+    addedEdgesByCell.forEach((edges, cellId) =>
+      edgesByCell.set(cellId, edges.concat(edgesByCell.get(cellId) ?? []))
+    );
+    addStreets(graph, tiles, [...addedEdgesByCell.values()].flat());
+    replaceTripEnds(graph, edgesByCell, request);
+    return findCheapestRoute(graph, request);
+  };
 }

@@ -10,8 +10,8 @@ import {
   listCellsInEllipse,
 } from '../../domain/routing/cellGrid';
 import {
+  createStreetSearch,
   type RouteRequest,
-  searchStreets,
   type StreetRoute,
 } from '../../domain/routing/searchStreets';
 import type { SqlReader } from '../storage/sqlDatabase';
@@ -20,14 +20,25 @@ import { readStreetTiles, type TileSelection } from './streetTiles';
 /** Most routes are shorter than this multiple of the straight line, plus the margin. */
 const EXPECTED_DETOUR_RATIO = 1.5;
 const EXPECTED_DETOUR_MARGIN_METRES = 1000;
+
 /** A driver leaves the arterials only this near either end, or a closure. */
-const LOCAL_RADIUS_METRES = 800;
-const COLLECTOR_RADIUS_METRES = 2000;
+interface MinorStreetRadii {
+  localMetres: number;
+  collectorMetres: number;
+}
+
+/** Tried in order: a rural address can be kilometres from an arterial. */
+const RADII_BY_PASS: MinorStreetRadii[] = [
+  { localMetres: 800, collectorMetres: 2000 },
+  { localMetres: 2000, collectorMetres: 2000 },
+  { localMetres: 4000, collectorMetres: 4000 },
+];
 
 /** Selects the tiles for routes of at most `lengthMetres`. */
 function selectTiles(
   { origin, destination, mode, blockedLines = [] }: RouteRequest,
-  lengthMetres: number
+  lengthMetres: number,
+  radii: MinorStreetRadii
 ): TileSelection {
   const from = toLonLat(origin);
   const to = toLonLat(destination);
@@ -44,8 +55,8 @@ function selectTiles(
     );
   return {
     arterial: cellIds,
-    collector: listMinorCells(COLLECTOR_RADIUS_METRES),
-    local: listMinorCells(LOCAL_RADIUS_METRES),
+    collector: listMinorCells(radii.collectorMetres),
+    local: listMinorCells(radii.localMetres),
   };
 }
 
@@ -54,28 +65,37 @@ export async function findRoute(
   database: SqlReader,
   request: RouteRequest
 ): Promise<StreetRoute | null> {
-  const searchTiles = async (
+  const searchStreets = createStreetSearch(request);
+  const loadedSelections: TileSelection[] = [];
+  const searchWithTiles = async (
     selection?: TileSelection
-  ): Promise<StreetRoute | null> =>
-    searchStreets(await readStreetTiles(database, selection), request);
+  ): Promise<StreetRoute | null> => {
+    const tiles = await readStreetTiles(database, selection, loadedSelections);
+    if (selection) {
+      loadedSelections.push(selection);
+    }
+    return searchStreets(tiles);
+  };
 
   const expectedMetres =
     measureDistance(request.origin, request.destination) *
       EXPECTED_DETOUR_RATIO +
     EXPECTED_DETOUR_MARGIN_METRES;
-  const selection = selectTiles(request, expectedMetres);
-  const route = await searchTiles(selection);
-  if (!route) {
-    return searchTiles();
+  for (const radii of RADII_BY_PASS) {
+    const selection = selectTiles(request, expectedMetres, radii);
+    const route = await searchWithTiles(selection);
+    if (route && route.distanceMetres <= expectedMetres) {
+      return route;
+    }
+    if (route) {
+      // A route this long may have a better alternative farther out, or on a
+      // collector between the arterials that were read.
+      const wider = selectTiles(request, route.distanceMetres, radii);
+      return searchWithTiles({
+        ...wider,
+        collector: [...wider.collector, ...selection.arterial],
+      });
+    }
   }
-  if (route.distanceMetres <= expectedMetres) {
-    return route;
-  }
-  // A route this long may have a better alternative farther out, or on a
-  // collector between the arterials that were read.
-  const wider = selectTiles(request, route.distanceMetres);
-  return searchTiles({
-    ...wider,
-    collector: [...wider.collector, ...selection.arterial],
-  });
+  return searchWithTiles();
 }

@@ -1,3 +1,4 @@
+import intersectionBy from 'lodash-es/intersectionBy';
 import {
   buildGridPoint,
   buildGridSegment,
@@ -7,7 +8,7 @@ import { findRoute } from './findRoute';
 
 const ARTERIAL = { streetClass: 'Arterial' };
 
-async function driveEast(segments, eastMetres) {
+async function traceDriveEast(segments, eastMetres) {
   const database = await createNetworkDatabase({ segments });
   const queryRows = jest.spyOn(database, 'queryRows');
   const route = await findRoute(database, {
@@ -15,9 +16,17 @@ async function driveEast(segments, eastMetres) {
     destination: buildGridPoint(eastMetres, 0),
     mode: 'driver',
   });
+  const rowsByQuery = await Promise.all(
+    queryRows.mock.results.map(result => result.value)
+  );
+  return { route, rowsByQuery };
+}
+
+async function driveEast(segments, eastMetres) {
+  const { route, rowsByQuery } = await traceDriveEast(segments, eastMetres);
   return {
     metres: Math.round(route.distanceMetres / 100) * 100,
-    queryCount: queryRows.mock.calls.length,
+    queryCount: rowsByQuery.length,
   };
 }
 
@@ -76,6 +85,36 @@ test('a bridge far outside the expected area is found', async () => {
 
   expect(await driveEast(segments, 500)).toEqual({
     metres: 12500,
-    queryCount: 2,
+    queryCount: 4,
+  });
+});
+
+describe('a drive that starts 2 km from an arterial', () => {
+  const segments = [
+    buildGridSegment([
+      [0, 0],
+      [2000, 0],
+    ]),
+    buildGridSegment(
+      [
+        [2000, 0],
+        [10000, 0],
+        [30000, 0],
+      ],
+      ARTERIAL
+    ),
+  ];
+
+  test('reaches the arterial in the second query', async () => {
+    expect(await driveEast(segments, 10000)).toEqual({
+      metres: 10000,
+      queryCount: 2,
+    });
+  });
+
+  test('reads no tile twice', async () => {
+    const { rowsByQuery } = await traceDriveEast(segments, 10000);
+    const [firstRows, secondRows] = rowsByQuery;
+    expect(intersectionBy(firstRows, secondRows, 'edges')).toEqual([]);
   });
 });

@@ -17,21 +17,28 @@ interface TileRow {
 }
 
 // The ids are computed integers, and can exceed the limit of 999 parameters.
-function buildFilter(selection: TileSelection): string {
-  const conditions = TIERS.map(
+function buildCondition(selection: TileSelection): string {
+  return TIERS.map(
     tier => `(tier = '${tier}' AND cell_id IN (${selection[tier].join()}))`
-  );
-  return `WHERE ${conditions.join(' OR ')}`;
+  ).join(' OR ');
 }
 
-/** Reads the selected tiles in one query; without `selection`, every tile. */
+/**
+ * Reads the tiles of `selection`, or every tile without it, in one query.
+ * Omits the tiles of `excludedSelections`.
+ */
 export async function readStreetTiles(
   database: SqlReader,
-  selection?: TileSelection
+  selection?: TileSelection,
+  excludedSelections: TileSelection[] = []
 ): Promise<StreetTile[]> {
-  const filter = selection ? buildFilter(selection) : '';
+  const conditions = [
+    selection ? `(${buildCondition(selection)})` : '1',
+    ...excludedSelections.map(excluded => `NOT (${buildCondition(excluded)})`),
+  ];
   const rows = await database.queryRows<TileRow>(
-    `SELECT cell_id, nodes, edges FROM street_tiles ${filter}`
+    `SELECT cell_id, nodes, edges FROM street_tiles
+     WHERE ${conditions.join(' AND ')}`
   );
   return rows.map(row => ({
     cellId: row.cell_id,
