@@ -6,11 +6,14 @@ import type {
 } from '../disruptions/disruption';
 import { toDisruptionMarker } from '../disruptions/disruptionMarker';
 import type { MajorEvent } from '../events/cityEvent';
+import { measureEventDistance } from '../events/eventDistance';
 import {
+  type Coordinates,
   type Geometry,
   getGeometryParts,
   toLonLat,
 } from '../geometry/coordinates';
+import { measureDistance } from '../geometry/distance';
 import type { Camera } from '../highways/camera';
 import type { Place } from '../places/place';
 import type { MapLayer } from '../preferences';
@@ -127,6 +130,22 @@ export function listItemsInView(
       bounds.south <= north &&
       bounds.north >= south
   );
+}
+
+/** Measures to an item's lines where it has any, and otherwise to its pin. */
+export function measureItemDistance(
+  position: Coordinates,
+  item: MapItem
+): number | null {
+  switch (item.subject.type) {
+    case 'disruption':
+      return item.subject.ranked.distanceMetres;
+    case 'event':
+      return measureEventDistance(position, item.subject.event);
+    case 'camera':
+    case 'place':
+      return measureDistance(position, item);
+  }
 }
 
 /** Returns the provider to credit; the user's own places have none. */

@@ -2,16 +2,14 @@
 
 import type { Story } from '../../components/PhotoStory';
 import type { MajorEvent } from '../../domain/events/cityEvent';
+import { measureEventDistance } from '../../domain/events/eventDistance';
 import {
   classifyEvent,
   formatEventTime,
 } from '../../domain/events/formatEvent';
 import type { RankedActivity } from '../../domain/events/kidsActivities';
 import type { Coordinates } from '../../domain/geometry/coordinates';
-import {
-  formatDistance,
-  measureDistanceToGeometry,
-} from '../../domain/geometry/distance';
+import { formatDistance } from '../../domain/geometry/distance';
 import { joinDetails } from '../../domain/text';
 
 export function buildEventStory(
@@ -20,6 +18,7 @@ export function buildEventStory(
   position: Coordinates,
   now: number
 ): Story {
+  const distanceMetres = measureEventDistance(position, event);
   return {
     id: event.id,
     photo: {
@@ -31,8 +30,7 @@ export function buildEventStory(
     tone: 'event',
     title: event.title,
     detail: joinDetails(
-      event.geometry &&
-        formatDistance(measureDistanceToGeometry(position, event.geometry)),
+      distanceMetres !== null && formatDistance(distanceMetres),
       event.venue
     ),
   };

@@ -13,9 +13,11 @@ import { FeedStatusNotes } from '../../components/FeedStatusNotes';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { useDisruptions } from '../../context/DisruptionsContext';
-import type { Coordinates } from '../../domain/geometry/coordinates';
-import { measureDistance } from '../../domain/geometry/distance';
-import { getItemSource, type MapItem } from '../../domain/map/mapItem';
+import {
+  getItemSource,
+  type MapItem,
+  measureItemDistance,
+} from '../../domain/map/mapItem';
 import type { FeedState } from '../../hooks/useFeed';
 import { spacing } from '../../theme/theme';
 import { MapItemRow } from './MapItemRow';
@@ -31,13 +33,6 @@ interface Props {
   onClose(): void;
 }
 
-/** A disruption's row shows the distance to its line, not to its pin. */
-function getRowDistance(item: MapItem, position: Coordinates): number | null {
-  return item.subject.type === 'disruption'
-    ? item.subject.ranked.distanceMetres
-    : measureDistance(position, item);
-}
-
 export function ItemListSheet({
   title,
   items,
@@ -48,7 +43,7 @@ export function ItemListSheet({
   const { position } = useDisruptions();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const shownItems = sortBy(items, item =>
-    getRowDistance(item, position)
+    measureItemDistance(position, item)
   ).slice(0, rowCount);
   const sources = uniq(shownItems.flatMap(item => getItemSource(item) ?? []));
 

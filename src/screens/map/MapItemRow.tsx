@@ -8,11 +8,8 @@ import { PIN_STYLES } from '../../components/map/MarkerSymbol';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import { useNow } from '../../context/NowContext';
 import { formatTiming } from '../../domain/disruptions/formatDisruption';
-import {
-  formatDistance,
-  measureDistance,
-} from '../../domain/geometry/distance';
-import type { MapItem } from '../../domain/map/mapItem';
+import { formatDistance } from '../../domain/geometry/distance';
+import { type MapItem, measureItemDistance } from '../../domain/map/mapItem';
 
 interface Props {
   item: MapItem;
@@ -23,8 +20,9 @@ export function MapItemRow({ item, onPress }: Props): ReactElement {
   const now = useNow();
   const { position } = useDisruptions();
   const { subject } = item;
+  const distanceMetres = measureItemDistance(position, item);
   const rowProps = {
-    value: formatDistance(measureDistance(position, item)),
+    value: distanceMetres === null ? undefined : formatDistance(distanceMetres),
     onPress,
   };
 
