@@ -3,7 +3,11 @@ import {
   buildReroute,
   buildRide,
 } from '../../../dev/testing/transitBuilders';
-import { findItineraryWarnings } from './itineraryWarnings';
+import {
+  findItineraryDelays,
+  findItineraryWarnings,
+  listUncheckedRouteIds,
+} from './itineraryWarnings';
 
 const listTitles = (legs, advisory) =>
   findItineraryWarnings(buildItinerary(legs), [advisory]).map(it => it.title);
@@ -32,4 +36,45 @@ test.each([
 ])('a system-wide advisory on a %s', (_, leg, warningCount) => {
   const advisory = buildReroute([], { isCityWide: true });
   expect(listTitles([leg], advisory)).toHaveLength(warningCount);
+});
+
+describe('delays', () => {
+  const NOW = Date.parse('2027-01-11T07:12:00-05:00');
+  const DELAY = buildReroute(['F8'], {
+    type: 'transit_delay',
+    startAt: '2027-01-11T07:10:00-05:00',
+    endAt: '2027-01-11T07:30:00-05:00',
+  });
+  const buildTrip = (routeId, time = '07:14') =>
+    buildItinerary([buildRide(routeId)], `2027-01-11T${time}:00-05:00`);
+
+  test.each([
+    ['F8', 1],
+    ['F6', 0],
+  ])('a delay on F8 gives a ride on %s %d warnings', (routeId, count) => {
+    expect(findItineraryDelays(buildTrip(routeId), [DELAY], NOW)).toHaveLength(
+      count
+    );
+  });
+
+  test.each([
+    ['08:12', 1],
+    ['08:13', 0],
+  ])('at 07:12, a departure at %s has %d warnings', (time, count) => {
+    expect(
+      findItineraryDelays(buildTrip('F8', time), [DELAY], NOW)
+    ).toHaveLength(count);
+  });
+
+  test('an expired delay gives no warning', () => {
+    const expiryTime = Date.parse(DELAY.endAt);
+    expect(findItineraryDelays(buildTrip('F8'), [DELAY], expiryTime)).toEqual(
+      []
+    );
+  });
+
+  test('each used route without a sample is listed once as unchecked', () => {
+    const trips = [buildTrip('F8'), buildTrip('22'), buildTrip('22')];
+    expect(listUncheckedRouteIds(trips, ['F8'], NOW)).toEqual(['22']);
+  });
 });

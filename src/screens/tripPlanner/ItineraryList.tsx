@@ -10,15 +10,19 @@ import { FeedStatusNote } from '../../components/FeedStatusNote';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useNow } from '../../context/NowContext';
-import { assessEvidence } from '../../domain/evidence';
+import { assessEvidence, isSourceCurrent } from '../../domain/evidence';
 import { formatCount } from '../../domain/text';
 import { isRide, type Itinerary } from '../../domain/transit/itinerary';
 import {
   countUnmatchableAdvisories,
+  findItineraryDelays,
   findItineraryWarnings,
+  listUncheckedRouteIds,
 } from '../../domain/transit/itineraryWarnings';
+import { formatRouteList } from '../../domain/transit/routeTitle';
 import { useEmergencyPlan } from '../../hooks/useEmergencyPlan';
-import { useFeed } from '../../hooks/useFeed';
+import { type FeedState, useFeed } from '../../hooks/useFeed';
+import { useRouteDelays } from '../../hooks/useRouteDelays';
 import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
 import { advisoriesFeed } from '../../services/feeds/transit/advisoriesFeed';
 import { ItineraryCard } from './ItineraryCard';
@@ -30,6 +34,10 @@ interface Props {
   destinationLabel: string;
   onSelect(itinerary: Itinerary): void;
   onLeaveNow(): void;
+}
+
+function isFeedCurrent(feed: FeedState, now: number): boolean {
+  return isSourceCurrent(feed, now) && feed.status !== 'failed';
 }
 
 export function ItineraryList({
@@ -44,9 +52,13 @@ export function ItineraryList({
   const timeNote = useWinnipegTimeNote();
   const advisories = useFeed(advisoriesFeed);
   const serviceStatus = useEmergencyPlan().feed;
-  const { isChecking, missingLabels } = assessEvidence([advisories], now);
-  const isUnchecked =
-    missingLabels.length > 0 || advisories.status === 'failed';
+  const { delays, feed: delayFeed, sampledRouteIds } = useRouteDelays();
+  const { isChecking } = assessEvidence([advisories], now);
+  const uncheckedRouteIds = listUncheckedRouteIds(
+    itineraries,
+    delayFeed && isFeedCurrent(delayFeed, now) ? sampledRouteIds : [],
+    now
+  );
   const unmatchableCount = countUnmatchableAdvisories(advisories.records);
   const busTrips = itineraries.filter(({ steps }) => steps.some(isRide));
   const hasBusTrip = busTrips.length > 0;
@@ -62,7 +74,7 @@ export function ItineraryList({
           onPress={onLeaveNow}
         />
       )}
-      {hasBusTrip && isUnchecked && (
+      {hasBusTrip && !isFeedCurrent(advisories, now) && (
         <Notice
           icon={CircleQuestionMark}
           tone={isChecking ? 'neutral' : 'watch'}
@@ -81,6 +93,11 @@ export function ItineraryList({
           onPress={() => navigation.navigate('Transit')}
         />
       )}
+      {uncheckedRouteIds.length > 0 && (
+        <AppText variant="secondary" tone="muted">
+          Delays not checked on {formatRouteList(uncheckedRouteIds)}
+        </AppText>
+      )}
       {timeNote && (
         <AppText variant="secondary" tone="muted">
           Shown in {timeNote}
@@ -90,7 +107,10 @@ export function ItineraryList({
         <ItineraryCard
           key={itinerary.id}
           itinerary={itinerary}
-          warnings={findItineraryWarnings(itinerary, advisories.records)}
+          warnings={[
+            ...findItineraryDelays(itinerary, delays, now),
+            ...findItineraryWarnings(itinerary, advisories.records),
+          ]}
           destinationLabel={destinationLabel}
           isSelected={itinerary === selectedItinerary}
           onSelect={() => onSelect(itinerary)}
