@@ -14,6 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import type { NamedPoint } from '../../domain/places/place';
 import type { TripEnds } from '../../domain/transit/itinerary';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { FLOATING_SHADOW, spacing } from '../../theme/theme';
 
 const END_STYLES = {
@@ -39,6 +40,7 @@ interface EndProps {
 function EndButton({ end, point }: EndProps): ReactElement {
   const navigation = useNavigation();
   const { tones } = useTheme();
+  const lineCount = useIsCompact() ? 2 : 1;
   const { icon: Icon, tone, name, hint } = END_STYLES[end];
   return (
     <Touchable
@@ -50,7 +52,7 @@ function EndButton({ end, point }: EndProps): ReactElement {
       <AppText
         variant="rowTitle"
         tone={point ? undefined : 'muted'}
-        numberOfLines={1}
+        numberOfLines={lineCount}
         maxFontSizeMultiplier={1.4}
         style={styles.fill}
       >
@@ -108,6 +110,11 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   fill: { flex: 1 },
-  end: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  end: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   divider: { height: 1 },
 });
