@@ -1,10 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { press } from '../../dev/testing/renderApp';
+import { MapSheetProvider, useMapSheets } from '../context/MapSheetContext';
 import { ThemeContext } from '../context/ThemeContext';
 import { lightTheme } from '../theme/theme';
 import { Button } from './Button';
@@ -17,9 +18,11 @@ const METRICS = {
 
 function SheetOpener() {
   const [isOpen, setIsOpen] = useState(false);
+  const { sheetTop } = useMapSheets();
   return (
     <>
       <Button label="Open" onPress={() => setIsOpen(true)} />
+      <Text>Sheet top: {sheetTop ?? 'none'}</Text>
       {isOpen && (
         <Sheet title="Layers" onClose={() => setIsOpen(false)}>
           <Text>Sheet content</Text>
@@ -35,7 +38,9 @@ beforeEach(async () => {
       <SafeAreaProvider initialMetrics={METRICS}>
         <ThemeContext value={lightTheme}>
           <BottomSheetModalProvider>
-            <SheetOpener />
+            <MapSheetProvider minSheetTop={80}>
+              <SheetOpener />
+            </MapSheetProvider>
           </BottomSheetModalProvider>
         </ThemeContext>
       </SafeAreaProvider>
@@ -57,4 +62,19 @@ test('opens again after it was closed', async () => {
   await press('Close');
   await press('Open');
   expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+});
+
+test.each([
+  [300, 531],
+  [2000, 80],
+])('content of height %d reports a top of %d to the map', (height, top) => {
+  fireEvent(screen.getByLabelText('Layers'), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
+  expect(screen.getByText(`Sheet top: ${top}`)).toBeOnTheScreen();
+});
+
+test('reports no top to the map after it was closed', async () => {
+  await press('Close');
+  expect(screen.getByText('Sheet top: none')).toBeOnTheScreen();
 });

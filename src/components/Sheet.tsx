@@ -13,14 +13,19 @@ import {
   type ReactNode,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useMapSheets, useReportSheetTop } from '../context/MapSheetContext';
 import { ThemeContext, useTheme } from '../context/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
 import { radii, spacing } from '../theme/theme';
 import { AppText } from './AppText';
-import { GrabHandle } from './GrabHandle';
+import { GRAB_HANDLE_HEIGHT, GrabHandle } from './GrabHandle';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -40,11 +45,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** Decorative: screen readers use the Close button. */
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const frame = useSafeAreaFrame();
+  const [contentHeight, setContentHeight] = useState(0);
+  const topInset = Math.max(insets.top, useMapSheets().minSheetTop);
+  useReportSheetTop(
+    Math.max(topInset, frame.height - contentHeight - GRAB_HANDLE_HEIGHT)
+  );
   useBackButton(true, onClose);
 
   useLayoutEffect(() => {
@@ -69,7 +79,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top}
+      topInset={topInset}
       backdropComponent={Backdrop}
       handleComponent={GrabHandle}
       backgroundComponent={null}
@@ -83,6 +93,9 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             role="dialog"
             aria-modal
             aria-label={title}
+            onLayout={event =>
+              setContentHeight(event.nativeEvent.layout.height)
+            }
             style={[
               styles.content,
               { paddingBottom: insets.bottom + spacing.lg },

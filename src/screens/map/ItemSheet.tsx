@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GrabHandle } from '../../components/GrabHandle';
 import { IconButton } from '../../components/IconButton';
+import { LOGO_CLEARANCE } from '../../components/logoClearance';
 import { useTheme } from '../../context/ThemeContext';
 import type { MapItem } from '../../domain/map/mapItem';
 import { radii, spacing } from '../../theme/theme';
 import { ItemDetails } from './ItemDetails';
-import { LOGO_CLEARANCE } from './logoClearance';
 import { MapItemRow } from './MapItemRow';
 
 interface Props {

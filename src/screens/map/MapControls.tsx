@@ -11,7 +11,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { LOGO_CLEARANCE } from '../../components/logoClearance';
 import { Touchable } from '../../components/Touchable';
+import { useMapSheets } from '../../context/MapSheetContext';
 import { ThemeContext } from '../../context/ThemeContext';
 import { getItemSource, type MapItem } from '../../domain/map/mapItem';
 import type { FeedState } from '../../hooks/useFeed';
@@ -25,7 +27,6 @@ import {
   radii,
   spacing,
 } from '../../theme/theme';
-import { LOGO_CLEARANCE } from './logoClearance';
 import { MapStatus } from './MapStatus';
 import { StatusBarScrim } from './StatusBarScrim';
 
@@ -46,8 +47,10 @@ export function MapControls(props: Props): ReactElement {
   const { feeds, itemsInView, isLocating, hasBottomControls, onZoom } = props;
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
-  // On a small screen the notices would cover the selected pin.
-  const hasStatus = hasBottomControls || !isCompact;
+  const { sheetTop } = useMapSheets();
+  // The notices would cover the logo above a modal sheet, and on a small screen
+  // the selected pin.
+  const hasStatus = sheetTop === null && (hasBottomControls || !isCompact);
   const hasProvincialItem = itemsInView.some(
     item => getItemSource(item) === 'province'
   );

@@ -4,8 +4,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash-es/uniqBy';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LOGO_CLEARANCE } from '../../components/logoClearance';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useDisruptions } from '../../context/DisruptionsContext';
+import { MapSheetProvider } from '../../context/MapSheetContext';
 import type { Coordinates } from '../../domain/geometry/coordinates';
 import { findExpansionViewport } from '../../domain/map/clustering';
 import { listItemsInView, type MapItem } from '../../domain/map/mapItem';
@@ -47,6 +50,7 @@ export function MapScreen(): ReactElement {
   const { MapRenderer } = useDependencies();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const { mapLayers } = usePreferences();
   const { fix } = useDevicePosition();
   const { items: allItems, feedsByLayer } = useMapItems();
@@ -120,58 +124,60 @@ export function MapScreen(): ReactElement {
   const listProps = { feeds, onSelect: focusItem, onClose: closePanel };
   return (
     <View onLayout={map.onLayout} style={styles.screen}>
-      <MapRenderer
-        ref={map.mapRef}
-        initialRegion={map.initialRegion}
-        markers={scene.markers}
-        lines={scene.lines}
-        userPosition={fix}
-        isInteractive
-        onRegionChange={map.onRegionChange}
-        onMarkerPress={handleMarkerPress}
-        onPress={selectedItem && closePanel}
-        onLongPress={addPlace}
-      />
-      <MapControls
-        feeds={feeds}
-        itemsInView={itemsInView}
-        isLocating={isLocating}
-        hasBottomControls={!hasBottomPanel}
-        onOpenLayers={() => setPanel({ type: 'layers' })}
-        onOpenList={() => setPanel({ type: 'in_view' })}
-        onAddPlace={() => setPanel({ type: 'point_picker' })}
-        onRecentre={recentre}
-        onZoom={zoomDelta => moveTo(zoomViewport(viewport, zoomDelta))}
-      />
-      {selectedItem && (
-        <ItemSheet
-          item={selectedItem}
-          maxHeight={viewport.height * MAX_SHEET_HEIGHT_RATIO}
-          onClose={closePanel}
+      <MapSheetProvider minSheetTop={insets.top + LOGO_CLEARANCE}>
+        <MapRenderer
+          ref={map.mapRef}
+          initialRegion={map.initialRegion}
+          markers={scene.markers}
+          lines={scene.lines}
+          userPosition={fix}
+          isInteractive
+          onRegionChange={map.onRegionChange}
+          onMarkerPress={handleMarkerPress}
+          onPress={selectedItem && closePanel}
+          onLongPress={addPlace}
         />
-      )}
-      {panel.type === 'point_picker' && (
-        <PointPicker
-          onConfirm={() => addPlace(unprojectFromWorld(viewport.centre))}
-          onCancel={closePanel}
+        <MapControls
+          feeds={feeds}
+          itemsInView={itemsInView}
+          isLocating={isLocating}
+          hasBottomControls={!hasBottomPanel}
+          onOpenLayers={() => setPanel({ type: 'layers' })}
+          onOpenList={() => setPanel({ type: 'in_view' })}
+          onAddPlace={() => setPanel({ type: 'point_picker' })}
+          onRecentre={recentre}
+          onZoom={zoomDelta => moveTo(zoomViewport(viewport, zoomDelta))}
         />
-      )}
-      {panel.type === 'in_view' && (
-        <ItemListSheet {...listProps} title="In view" items={itemsInView} />
-      )}
-      {panel.type === 'cluster' && (
-        <ItemListSheet
-          {...listProps}
-          title="At this spot"
-          items={items.filter(item => panel.itemIds.includes(item.id))}
-        />
-      )}
-      {panel.type === 'layers' && (
-        <LayerSheet items={allItems} feeds={feeds} onClose={closePanel} />
-      )}
-      {panel.type === 'location_denied' && (
-        <LocationDeniedSheet onClose={closePanel} />
-      )}
+        {selectedItem && (
+          <ItemSheet
+            item={selectedItem}
+            maxHeight={viewport.height * MAX_SHEET_HEIGHT_RATIO}
+            onClose={closePanel}
+          />
+        )}
+        {panel.type === 'point_picker' && (
+          <PointPicker
+            onConfirm={() => addPlace(unprojectFromWorld(viewport.centre))}
+            onCancel={closePanel}
+          />
+        )}
+        {panel.type === 'in_view' && (
+          <ItemListSheet {...listProps} title="In view" items={itemsInView} />
+        )}
+        {panel.type === 'cluster' && (
+          <ItemListSheet
+            {...listProps}
+            title="At this spot"
+            items={items.filter(item => panel.itemIds.includes(item.id))}
+          />
+        )}
+        {panel.type === 'layers' && (
+          <LayerSheet items={allItems} feeds={feeds} onClose={closePanel} />
+        )}
+        {panel.type === 'location_denied' && (
+          <LocationDeniedSheet onClose={closePanel} />
+        )}
+      </MapSheetProvider>
     </View>
   );
 }

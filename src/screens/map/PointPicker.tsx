@@ -8,10 +8,10 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { LOGO_CLEARANCE } from '../../components/logoClearance';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, WHITE } from '../../theme/theme';
-import { LOGO_CLEARANCE } from './logoClearance';
 
 const PIN_SIZE = 44;
 

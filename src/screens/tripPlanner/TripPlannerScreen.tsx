@@ -9,6 +9,8 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { LOGO_CLEARANCE } from '../../components/logoClearance';
+import { MapSheetProvider } from '../../context/MapSheetContext';
 import type { Itinerary } from '../../domain/transit/itinerary';
 import { useDefaultOrigin } from '../../hooks/useDefaultOrigin';
 import { useTripPlan } from '../../hooks/useTripPlan';
@@ -74,44 +76,46 @@ export function TripPlannerScreen({
           }
         />
       </View>
-      <TripMap
-        origin={origin}
-        destination={destination}
-        itinerary={selectedItinerary}
-        height={frame.height - sheetHeight}
-        coveredHeight={cardBottom}
-      />
-      <TripSheet
-        height={sheetHeight}
-        topInset={cardBottom}
-        control={
-          <DepartureControl departAt={departAt} onChange={setDepartAt} />
-        }
-      >
-        {hasReplanFailed && (
-          <NoticeButton
-            icon={RefreshCwOff}
-            tone="watch"
-            text="Couldn't update these trips. Tap to try again."
-            onPress={replan}
-          />
-        )}
-        {status === 'planned' ? (
-          <ItineraryList
-            itineraries={itineraries}
-            selectedItinerary={selectedItinerary}
-            destinationLabel={destination?.label ?? ''}
-            onSelect={setChosenItinerary}
-            onLeaveNow={departAt === null ? replan : () => setDepartAt(null)}
-          />
-        ) : (
-          <TripPlanMessage
-            status={status}
-            missingEnd={destination ? 'origin' : 'destination'}
-            onRetry={replan}
-          />
-        )}
-      </TripSheet>
+      <MapSheetProvider minSheetTop={cardTop + cardHeight + LOGO_CLEARANCE}>
+        <TripMap
+          origin={origin}
+          destination={destination}
+          itinerary={selectedItinerary}
+          height={frame.height - sheetHeight}
+          coveredHeight={cardBottom}
+        />
+        <TripSheet
+          height={sheetHeight}
+          shouldFitContent={status !== 'planned' && status !== 'loading'}
+          control={
+            <DepartureControl departAt={departAt} onChange={setDepartAt} />
+          }
+        >
+          {hasReplanFailed && (
+            <NoticeButton
+              icon={RefreshCwOff}
+              tone="watch"
+              text="Couldn't update these trips. Tap to try again."
+              onPress={replan}
+            />
+          )}
+          {status === 'planned' ? (
+            <ItineraryList
+              itineraries={itineraries}
+              selectedItinerary={selectedItinerary}
+              destinationLabel={destination?.label ?? ''}
+              onSelect={setChosenItinerary}
+              onLeaveNow={departAt === null ? replan : () => setDepartAt(null)}
+            />
+          ) : (
+            <TripPlanMessage
+              status={status}
+              missingEnd={destination ? 'origin' : 'destination'}
+              onRetry={replan}
+            />
+          )}
+        </TripSheet>
+      </MapSheetProvider>
     </View>
   );
 }

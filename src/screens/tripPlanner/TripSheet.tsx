@@ -1,4 +1,4 @@
-// The planner's sheet. It stays open, and expands up to the floating card.
+// The planner's sheet. It stays open, and expands towards the floating card.
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -12,19 +12,27 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../../components/AppText';
-import { GrabHandle } from '../../components/GrabHandle';
+import { GRAB_HANDLE_HEIGHT, GrabHandle } from '../../components/GrabHandle';
 import { Touchable } from '../../components/Touchable';
+import { useMapSheets, useReportSheetTop } from '../../context/MapSheetContext';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/theme';
 import { EmergencyPlanNotice } from '../transit/EmergencyPlanNotice';
 
+/** `animatedIndex` is ambiguous when the two snap points are equal. */
+const MIN_SNAP_DISTANCE = 1;
+
 interface Props {
   /** The height before the sheet is expanded. */
   height: number;
-  topInset: number;
+  /** Raises `height` until `children` fit, as far as the screen allows. */
+  shouldFitContent: boolean;
   /** Shown beside the title. */
   control: ReactElement;
   children: ReactNode;
@@ -32,15 +40,27 @@ interface Props {
 
 export function TripSheet({
   height,
-  topInset,
+  shouldFitContent,
   control,
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
-  const snapPoints = useMemo(() => [height, '100%'], [height]);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const { minSheetTop } = useMapSheets();
+  const fittedHeight = Math.min(
+    GRAB_HANDLE_HEIGHT + headerHeight + contentHeight + insets.bottom,
+    frame.height - minSheetTop - MIN_SNAP_DISTANCE
+  );
+  const restingHeight = shouldFitContent
+    ? Math.max(height, fittedHeight)
+    : height;
+  const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
+  useReportSheetTop(isExpanded ? minSheetTop : frame.height - restingHeight);
   const Chevron = isExpanded ? ChevronDown : ChevronUp;
 
   // `onChange` misses a drag that ends exactly on a snap point.
@@ -63,7 +83,7 @@ export function TripSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       snapPoints={snapPoints}
-      topInset={topInset}
+      topInset={minSheetTop}
       enableDynamicSizing={false}
       handleComponent={null}
       backgroundComponent={null}
@@ -71,7 +91,10 @@ export function TripSheet({
       animatedIndex={animatedIndex}
     >
       <GrabHandle />
-      <View style={styles.header}>
+      <View
+        style={styles.header}
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
         <Touchable
           aria-label={isExpanded ? 'Show the map' : 'Expand the trip options'}
           onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
@@ -84,10 +107,8 @@ export function TripSheet({
       </View>
       <BottomSheetScrollView>
         <View
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.lg },
-          ]}
+          style={[styles.content, { marginBottom: insets.bottom + spacing.lg }]}
+          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
         >
           <EmergencyPlanNotice />
           {children}

@@ -15,6 +15,7 @@ import MapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MarkerSymbol, UserDot } from '../../../components/map/MarkerSymbol';
+import { useLogoPadding } from '../../../components/map/useLogoPadding';
 import { useMapSize } from '../../../components/map/useMapSize';
 import type { MapMarker, MapRegion } from '../../../domain/map/mapScene';
 import { getMarkerZIndex, Z_INDEXES } from '../../../domain/map/markerOrder';
@@ -57,11 +58,16 @@ function getMarkerKey({ id, kind, count, isSelected }: MapMarker): string {
 export function GoogleMap({ ref, ...props }: Props): ReactElement {
   const { markers, lines, userPosition, isInteractive } = props;
   const mapViewRef = useRef<MapView>(null);
-  const { isMeasured, onLayout } = useMapSize();
+  const { size, isMeasured, onLayout } = useMapSize();
+  const { mapPadding, isCameraPadded } = useLogoPadding(
+    size.height,
+    isMeasured
+  );
   const isAnimated = !useReducedMotion() && isInteractive;
   const [initialRegion] = useState(() => toGoogleRegion(props.initialRegion));
   const [isReady, setIsReady] = useState(false);
   const [targetRegion, setTargetRegion] = useState<Region | null>(null);
+  const appliedRegionRef = useRef<Region>(null);
 
   useImperativeHandle(
     ref,
@@ -69,12 +75,15 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
     []
   );
   // Android drops a move before the map is ready, and throws before layout.
+  // A padded map would fit the region into the strip above the sheet.
+  const canMove = isReady && isMeasured && !isCameraPadded;
   useEffect(() => {
-    if (targetRegion && isReady && isMeasured) {
+    if (canMove && targetRegion && targetRegion !== appliedRegionRef.current) {
+      appliedRegionRef.current = targetRegion;
       const durationMs = isAnimated ? MOTION_DURATION_MS : 0;
       mapViewRef.current?.animateToRegion(targetRegion, durationMs);
     }
-  }, [isAnimated, isMeasured, isReady, targetRegion]);
+  }, [canMove, isAnimated, targetRegion]);
 
   return (
     <View
@@ -91,6 +100,7 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
         // iOS applies the style's background only when this is set.
         loadingBackgroundColor={mapColors.land}
         style={styles.map}
+        mapPadding={mapPadding}
         // Android ignores userInterfaceStyle if liteMode is present, even false.
         liteMode={isInteractive ? undefined : true}
         minZoomLevel={MIN_ZOOM}
@@ -106,9 +116,12 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
         moveOnMarkerPress={false}
         onMapReady={() => setIsReady(true)}
         onMapLoaded={props.onTilesLoad}
-        onRegionChangeComplete={region =>
-          props.onRegionChange?.(toMapRegion(region))
-        }
+        onRegionChangeComplete={region => {
+          // A padded map reports only the strip above the sheet.
+          if (!mapPadding) {
+            props.onRegionChange?.(toMapRegion(region));
+          }
+        }}
         onPress={({ nativeEvent }) => {
           // A marker's press bubbles to the map.
           if (nativeEvent.action !== 'marker-press') {

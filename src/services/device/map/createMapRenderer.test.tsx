@@ -2,26 +2,14 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { mockAnimateToRegion } from '../../../../dev/testing/mapsMock';
 import { ThemeContext } from '../../../context/ThemeContext';
 import { lightTheme } from '../../../theme/theme';
 import { createMapRenderer } from './createMapRenderer';
 
-const mockAnimateToRegion = jest.fn();
-
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
-  function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-    return createElement('MapView', { ...props, testID: 'google-map' });
-  }
-  return {
-    __esModule: true,
-    default: MapView,
-    Marker: 'Marker',
-    Polyline: 'Polyline',
-    PROVIDER_GOOGLE: 'google',
-  };
-});
+jest.mock('react-native-maps', () =>
+  jest.requireActual('../../../../dev/testing/mapsMock')
+);
 
 const REGION = { lat: 49.9, lon: -97.1, latDelta: 0.02, lonDelta: 0.03 };
 const GOOGLE_REGION = {
