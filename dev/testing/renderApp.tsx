@@ -8,6 +8,9 @@ import {
   type TestDevice,
   type TestDeviceOptions,
 } from './createTestDevice';
+import { hasPendingShortTimer, trackShortTimers } from './shortTimers';
+
+trackShortTimers();
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -16,18 +19,22 @@ const METRICS = {
 
 /** Each round lets one dependent step finish: a query, a request, a render. */
 const FLUSH_ROUND_COUNT = 8;
-/** The rounds together outlast the tab navigator's 32 ms transition timer. */
 const FLUSH_ROUND_MS = 5;
 
-/** Runs `action`, then lets the queries and requests that it starts finish. */
+async function runFlushRound(): Promise<void> {
+  await act(() => new Promise(resolve => setTimeout(resolve, FLUSH_ROUND_MS)));
+}
+
+/** Runs `action`, then lets its queries, requests and transitions finish. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
   });
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
-    await act(
-      () => new Promise(resolve => setTimeout(resolve, FLUSH_ROUND_MS))
-    );
+    await runFlushRound();
+  }
+  while (hasPendingShortTimer()) {
+    await runFlushRound();
   }
 }
 
