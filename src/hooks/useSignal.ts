@@ -75,9 +75,8 @@ export function useSignal(): Signal {
       isRefreshing && heldInput.mode === mode && heldInput.position === position
   );
   const result = useMemo(
-    () => computeSignal(settledInput, now),
-    [now, settledInput]
+    () => computeSignal({ ...settledInput, isRefreshing }, now),
+    [isRefreshing, now, settledInput]
   );
-  const isChecking = isRefreshing && result.missingLabels.length > 0;
-  return { result: { ...result, isChecking }, feeds };
+  return { result, feeds };
 }

@@ -36,6 +36,8 @@ export interface SignalInput {
   /** The feeds that score for `mode`, apart from air quality. */
   sources: EvidenceSource[];
   aqhiSource: EvidenceSource;
+  /** True while a refresh runs. The other members may predate its start. */
+  isRefreshing?: boolean;
 }
 
 /** A declared ban scores only once it starts, but a driver must see it coming. */
@@ -47,7 +49,7 @@ function listBanNotices(input: SignalInput, now: number): string[] {
 }
 
 export function computeSignal(input: SignalInput, now: number): SignalResult {
-  const { aqhiSource, mode } = input;
+  const { aqhiSource, isRefreshing = false, mode } = input;
   const aqhi = findCurrentReading(input.aqhiReadings, now)?.aqhi ?? null;
   const terms = [
     scoreAlerts(input.alerts, now),
@@ -58,17 +60,18 @@ export function computeSignal(input: SignalInput, now: number): SignalResult {
   ].filter(term => term !== null);
   const score = terms.reduce((total, term) => total + term.points, 0);
 
-  const evidence = assessEvidence(
+  const { missingLabels } = assessEvidence(
     [
       ...input.sources,
       { ...aqhiSource, isIncomplete: aqhiSource.isIncomplete || aqhi === null },
     ],
     now
   );
-  const isUnconfirmed = score === 0 && evidence.missingLabels.length > 0;
+  const isUnconfirmed = score === 0 && missingLabels.length > 0;
 
   return {
-    ...evidence,
+    missingLabels,
+    isChecking: isRefreshing && missingLabels.length > 0,
     level: isUnconfirmed ? null : getSignalLevel(score),
     score,
     reasons: sortBy(

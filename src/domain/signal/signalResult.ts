@@ -1,6 +1,5 @@
 // The result of the City Signal, and its four levels.
 
-import type { Evidence } from '../evidence';
 import type { IsoInstant } from '../time/winnipegTime';
 
 /** In ascending order. */
@@ -21,7 +20,11 @@ export interface SignalTerm {
   reason: string;
 }
 
-export interface SignalResult extends Evidence {
+export interface SignalResult {
+  /** The sources that are not recent and complete. */
+  missingLabels: string[];
+  /** True while a source is missing and a refresh runs. */
+  isChecking: boolean;
   /** Null when the score is 0 but a source is missing: "Can't confirm". */
   level: SignalLevel | null;
   score: number;
