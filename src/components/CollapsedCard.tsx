@@ -4,7 +4,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
 import { isSourceCurrent } from '../domain/evidence';
-import { describeFeedProblem } from '../helpers/feedStatus';
+import { joinDetails } from '../domain/text';
+import { listFeedProblems } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -13,9 +14,11 @@ import { ListRow } from './ListRow';
 interface Props {
   icon: LucideIcon;
   title: string;
-  /** Replaced by the feed's state unless its data is current. */
+  /** Shown only while all `feeds` are current, unless `hasDisruption`. */
   summary: string;
-  feed: FeedState;
+  /** True when `summary` reports a disruption, which a failure must not hide. */
+  hasDisruption: boolean;
+  feeds: FeedState[];
   onPress(): void;
 }
 
@@ -23,19 +26,24 @@ export function CollapsedCard({
   icon,
   title,
   summary,
-  feed,
+  hasDisruption,
+  feeds,
   onPress,
 }: Props): ReactElement {
   const now = useNow();
-  const problem = describeFeedProblem(feed, now);
+  const problems = listFeedProblems(feeds, now);
+  const isConfirmed =
+    problems.length === 0 && feeds.every(feed => isSourceCurrent(feed, now));
+  const subtitle = joinDetails(
+    (isConfirmed || hasDisruption) && summary,
+    ...problems.map(problem => problem.conciseText)
+  );
   return (
     <Card>
       <ListRow
         leading={<IconTile icon={icon} />}
         title={title}
-        subtitle={
-          problem ?? (isSourceCurrent(feed, now) ? summary : 'Checking…')
-        }
+        subtitle={subtitle || 'Checking…'}
         hasChevron
         onPress={onPress}
       />

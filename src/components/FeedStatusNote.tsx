@@ -1,13 +1,8 @@
 // Says that a feed could not update, or is not available. Silent otherwise.
 
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useNow } from '../context/NowContext';
-import { describeFeedProblem } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
-import { spacing } from '../theme/theme';
-import { getProblemStyle } from './feedProblemStyle';
-import { IconLine } from './IconLine';
+import { FeedStatusNotes } from './FeedStatusNotes';
 
 interface Props {
   feed: FeedState;
@@ -21,20 +16,8 @@ export function FeedStatusNote({
   feed,
   hasLabel,
   isInline,
-}: Props): ReactElement | null {
-  const problem = describeFeedProblem(feed, useNow());
-  if (!problem) {
-    return null;
-  }
+}: Props): ReactElement {
   return (
-    <IconLine
-      {...getProblemStyle(feed.status)}
-      text={hasLabel ? `${feed.label}: ${problem}` : problem}
-      style={!isInline && styles.padded}
-    />
+    <FeedStatusNotes feeds={[feed]} isConcise={!hasLabel} isInline={isInline} />
   );
 }
-
-const styles = StyleSheet.create({
-  padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

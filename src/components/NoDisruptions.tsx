@@ -5,20 +5,31 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
 import { assessEvidence, isSourceCurrent } from '../domain/evidence';
-import { describeMissingSources } from '../helpers/feedStatus';
+import {
+  describeMissingSources,
+  listFeedProblems,
+} from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useRefresh } from '../hooks/useRefresh';
 import { EmptyState } from './EmptyState';
+import { FeedStatusNotes } from './FeedStatusNotes';
 import { SkeletonRows } from './Skeleton';
 
 interface Props {
   feeds: FeedState[];
   title: string;
   message: string;
+  /** States each feed's problem too, so that the caller needs no status notes. */
+  hasStatusNotes?: boolean;
 }
 
-export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
+export function NoDisruptions({
+  feeds,
+  title,
+  message,
+  hasStatusNotes,
+}: Props): ReactElement {
   const now = useNow();
   const { isChecking, missingLabels } = assessEvidence(feeds, now);
   const { refresh } = useRefresh();
@@ -27,27 +38,35 @@ export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
     feeds.some(
       feed => feed.status !== 'unavailable' && !isSourceCurrent(feed, now)
     );
+  const notedFeeds = hasStatusNotes ? feeds : [];
 
-  if (isChecking) {
-    return <SkeletonRows rowCount={3} />;
-  }
-  if (missingLabels.length > 0) {
+  if (missingLabels.length > 0 && !isChecking) {
+    const problemLines = listFeedProblems(notedFeeds, now)
+      .map(problem => problem.labelledText)
+      .join('\n');
     return (
       <EmptyState
         icon={CircleQuestionMark}
         tone="neutral"
         title="Can't confirm"
-        message={describeMissingSources(missingLabels)}
+        message={problemLines || describeMissingSources(missingLabels)}
         action={canRetry ? { label: 'Try again', onPress: refresh } : undefined}
       />
     );
   }
   return (
-    <EmptyState
-      icon={CircleCheck}
-      tone="clear"
-      title={title}
-      message={message}
-    />
+    <>
+      {isChecking ? (
+        <SkeletonRows rowCount={3} />
+      ) : (
+        <EmptyState
+          icon={CircleCheck}
+          tone="clear"
+          title={title}
+          message={message}
+        />
+      )}
+      <FeedStatusNotes feeds={notedFeeds} />
+    </>
   );
 }

@@ -5,10 +5,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ProblemKind } from '../helpers/feedStatus';
 import type { FeedStatus } from '../hooks/useFeed';
 import type { ToneName } from '../theme/theme';
 
-export function getProblemStyle(status: FeedStatus): {
+export function getProblemStyle(status: FeedStatus | ProblemKind): {
   icon: LucideIcon;
   tone: ToneName;
 } {

@@ -2,35 +2,100 @@
 
 import lowerFirst from 'lodash-es/lowerFirst';
 import min from 'lodash-es/min';
+import uniq from 'lodash-es/uniq';
 import upperFirst from 'lodash-es/upperFirst';
 import { isSourceCurrent, isSourceRecent } from '../domain/evidence';
-import { formatList } from '../domain/text';
+import { formatList, joinDetails } from '../domain/text';
 import { formatInstant } from '../domain/time/formatTime';
 import type { FeedState } from '../hooks/useFeed';
+
+const PROBLEM_TEXTS = {
+  failed: { text: "Couldn't update", hasTime: false },
+  failed_cached: { text: "Couldn't update", hasTime: true },
+  offline: { text: 'Needs connection', hasTime: false },
+  unavailable: { text: 'Not available', hasTime: false },
+  unreadable: { text: "Some items couldn't be read", hasTime: false },
+  outdated: { text: 'May be out of date', hasTime: true },
+};
+
+export type ProblemKind = keyof typeof PROBLEM_TEXTS;
+
+/** One problem, and the feeds of a card or list that have it. */
+export interface FeedProblem {
+  kind: ProblemKind;
+  feeds: FeedState[];
+  /** "Couldn't update · last at 07:10", with the oldest time of `feeds`. */
+  text: string;
+  /** "Street closures: Couldn't update · last at 07:10" */
+  labelledText: string;
+  /** `text` if every feed of the card has the problem, else `labelledText`. */
+  conciseText: string;
+}
+
+function getProblemKind(feed: FeedState, now: number): ProblemKind | null {
+  switch (feed.status) {
+    case 'failed':
+      return feed.fetchedAt === null ? 'failed' : 'failed_cached';
+    case 'offline':
+    case 'unavailable':
+      return feed.status;
+    case 'ready':
+      if (feed.isFetching || isSourceCurrent(feed, now)) {
+        return null;
+      }
+      return feed.hasUnreadableRows && isSourceRecent(feed, now)
+        ? 'unreadable'
+        : 'outdated';
+    default:
+      return null;
+  }
+}
+
+function formatProblem(
+  kind: ProblemKind,
+  fetchedAt: number | null,
+  now: number
+): string {
+  const { hasTime, text } = PROBLEM_TEXTS[kind];
+  return joinDetails(
+    text,
+    hasTime && fetchedAt !== null && `last at ${formatInstant(fetchedAt, now)}`
+  );
+}
 
 /** Returns null when the feed is current, or has not finished loading. */
 export function describeFeedProblem(
   feed: FeedState,
   now: number
 ): string | null {
-  const lastAt = feed.fetchedAt && formatInstant(feed.fetchedAt, now);
-  switch (feed.status) {
-    case 'failed':
-      return lastAt ? `Couldn't update · last at ${lastAt}` : "Couldn't update";
-    case 'offline':
-      return 'Needs connection';
-    case 'unavailable':
-      return 'Not available';
-    case 'ready':
-      if (feed.isFetching || isSourceCurrent(feed, now)) {
-        return null;
-      }
-      return feed.hasUnreadableRows && isSourceRecent(feed, now)
-        ? "Some items couldn't be read"
-        : `May be out of date · last at ${lastAt}`;
-    default:
-      return null;
-  }
+  const kind = getProblemKind(feed, now);
+  return kind && formatProblem(kind, feed.fetchedAt, now);
+}
+
+/** Returns each distinct problem of `allFeeds` once, in their order. */
+export function listFeedProblems(
+  allFeeds: FeedState[],
+  now: number
+): FeedProblem[] {
+  const kinds = uniq(allFeeds.flatMap(feed => getProblemKind(feed, now) ?? []));
+  return kinds.map(kind => {
+    const feeds = allFeeds.filter(feed => getProblemKind(feed, now) === kind);
+    const text = formatProblem(kind, getOldestFetchTime(feeds), now);
+    const labelledText = `${formatFeedLabels(feeds)}: ${text}`;
+    const conciseText = feeds.length === allFeeds.length ? text : labelledText;
+    return { kind, feeds, text, labelledText, conciseText };
+  });
+}
+
+/** Returns the problem of `feed`, with the others of `allFeeds` that share it. */
+export function findFeedProblem(
+  feed: FeedState,
+  allFeeds: FeedState[],
+  now: number
+): FeedProblem | undefined {
+  return listFeedProblems(allFeeds, now).find(({ feeds }) =>
+    feeds.includes(feed)
+  );
 }
 
 /** "Street closures and air quality" */

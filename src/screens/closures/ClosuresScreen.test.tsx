@@ -12,11 +12,12 @@ const buildClosure = (now, street, metres, options = {}) =>
   });
 
 async function openClosures(buildRows, options = {}) {
-  await renderApp({
+  const device = await renderApp({
     fixtures: { 'city-closures': ({ now }) => buildRows(now) },
     ...options,
   });
   await press('Closures');
+  return device;
 }
 
 const listStreetRows = () =>
@@ -58,7 +59,25 @@ test('the Parking chip lists bans as city-wide, without closures', async () => {
 test('a failed feed does not read as an empty list', async () => {
   await openClosures(() => [], { failingFeedIds: ['city-parking-bans'] });
   await press('Parking', 'radio');
-  expect(screen.getByText('No recent data for parking bans')).toBeOnTheScreen();
+  expect(screen.getByText("Can't confirm")).toBeOnTheScreen();
+});
+
+test('an empty list states a failure once', async () => {
+  await openClosures(() => [], { failingFeedIds: ['city-parking-bans'] });
+  await press('Parking', 'radio');
+  expect(screen.getByText(/parking bans/i)).toHaveTextContent(
+    "Parking bans: Couldn't update"
+  );
+});
+
+test('an empty list that is still current states a failed update', async () => {
+  const device = await openClosures(() => []);
+  await press('Parking', 'radio');
+  device.feedTransport.failingFeedIds = ['city-parking-bans'];
+  await press('Refresh');
+  expect(
+    screen.getByText("Parking bans: Couldn't update · last at 08:05")
+  ).toBeOnTheScreen();
 });
 
 test('a row opens the description and the source’s attribution', async () => {

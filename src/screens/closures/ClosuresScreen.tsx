@@ -106,7 +106,14 @@ export function ClosuresScreen(): ReactElement {
       />
       <OfflineBanner updatedAt={updatedAt} />
       <PositionNotice />
-      <FeedStatusNotes feeds={feeds} isInline />
+      {Boolean(items?.length) && (
+        <FeedStatusNotes
+          feeds={feeds}
+          isConcise
+          isInline
+          isBelowOfflineBanner
+        />
+      )}
     </View>
   );
 
@@ -124,6 +131,7 @@ export function ClosuresScreen(): ReactElement {
               feeds={feeds}
               title={FILTER_TEXT[filter].emptyTitle}
               message="Always follow posted signs and officials."
+              hasStatusNotes
             />
           </Card>
         }

@@ -13,15 +13,14 @@ import { PhotoFeedContent } from '../../components/PhotoFeedContent';
 import { Section } from '../../components/Section';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import { useNow } from '../../context/NowContext';
-import { useFeed } from '../../hooks/useFeed';
-import { closuresFeed } from '../../services/feeds/city/closuresFeed';
 import { buildEventStory } from './eventStories';
+import { useEventsFeed } from './useEventsFeed';
 
 export function EventsCard(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { majorEvents, position } = useDisruptions();
-  const feed = useFeed(closuresFeed);
+  const feed = useEventsFeed();
   const stories = majorEvents
     .slice(0, MAX_CAROUSEL_STORY_COUNT)
     .map((event, index) => buildEventStory(event, index, position, now));

@@ -18,16 +18,15 @@ import { Divider, RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import { useNow } from '../../context/NowContext';
-import { useFeed } from '../../hooks/useFeed';
 import { useRefresh } from '../../hooks/useRefresh';
-import { closuresFeed } from '../../services/feeds/city/closuresFeed';
 import { buildEventStory } from './eventStories';
+import { useEventsFeed } from './useEventsFeed';
 
 export function EventsScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const { majorEvents, position, ranked } = useDisruptions();
-  const feed = useFeed(closuresFeed);
+  const feed = useEventsFeed();
 
   return (
     <Screen refresh={useRefresh()}>

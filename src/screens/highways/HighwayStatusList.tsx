@@ -1,6 +1,7 @@
 // The status of every corridor, with Perimeter closures and each feed's state.
 
 import { useNavigation } from '@react-navigation/native';
+import difference from 'lodash-es/difference';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import { isSourceCurrent } from '../../domain/evidence';
 import { CORRIDORS, formatCorridor } from '../../domain/highways/highway';
 import type { CorridorFinding } from '../../domain/highways/summarizeHighways';
 import { joinDetails } from '../../domain/text';
+import { findFeedProblem } from '../../helpers/feedStatus';
 import type { Highways } from '../../hooks/useHighways';
 import { spacing } from '../../theme/theme';
 import { HighwayShield } from './HighwayShield';
@@ -65,11 +67,15 @@ export function HighwayStatusList({ highways }: Props): ReactElement {
     perimeterClosures,
   } = highways;
   const hasConditions = conditionsFeed.fetchedAt !== null;
-  const isAvailable = conditionsFeed.status !== 'unavailable';
   const areClosuresUnknown =
     hasConditions &&
     !eventsFeed.isFetching &&
     !isSourceCurrent(eventsFeed, now);
+  const feeds = [conditionsFeed, eventsFeed, advisoriesFeed];
+  // The warning above the rows states this problem, so no note repeats it.
+  const closuresProblem = areClosuresUnknown
+    ? findFeedProblem(eventsFeed, feeds, now)
+    : undefined;
 
   return (
     <Card>
@@ -78,7 +84,7 @@ export function HighwayStatusList({ highways }: Props): ReactElement {
           <IconLine
             icon={TriangleAlert}
             tone="caution"
-            text="Couldn't check for closures. Any of these highways may be closed."
+            text={`${closuresProblem?.conciseText ?? "Couldn't check for closures"}. Any of these highways may be closed.`}
             style={styles.warning}
           />
         )}
@@ -96,13 +102,15 @@ export function HighwayStatusList({ highways }: Props): ReactElement {
             <CorridorRow key={finding.corridor.id} {...finding} />
           ))}
       </RowGroup>
-      <FeedContent
-        feed={conditionsFeed}
-        skeleton={<SkeletonRows rowCount={CORRIDORS.length} />}
-      >
-        {null}
-      </FeedContent>
-      {isAvailable && <FeedStatusNotes feeds={[eventsFeed, advisoriesFeed]} />}
+      {closuresProblem ? (
+        <FeedStatusNotes feeds={difference(feeds, closuresProblem.feeds)} />
+      ) : (
+        <FeedContent
+          feed={conditionsFeed}
+          relatedFeeds={[eventsFeed, advisoriesFeed]}
+          skeleton={<SkeletonRows rowCount={CORRIDORS.length} />}
+        />
+      )}
     </Card>
   );
 }

@@ -16,6 +16,12 @@ const countRequests = (device, feedIdPrefix) =>
     feedId.startsWith(feedIdPrefix)
   ).length;
 
+const HIGHWAY_FEED_IDS = [
+  'province-highways',
+  'province-events',
+  'province-advisories',
+];
+
 const getFrame = () => screen.getByLabelText(/^Camera picture of/);
 
 async function openCamera() {
@@ -57,6 +63,47 @@ describe('the highways card', () => {
     );
   });
 
+  test('feeds that all fail their first load share one line', async () => {
+    await renderApp({ failingFeedIds: HIGHWAY_FEED_IDS });
+    await press('See all: Highways in & out');
+    expect(screen.getAllByText(/Couldn't/)).toHaveLength(1);
+  });
+
+  test('outdated closures and the failed update share one warning', async () => {
+    const device = await renderApp();
+    await press('See all: Highways in & out');
+    device.feedTransport.failingFeedIds = HIGHWAY_FEED_IDS;
+    await resumeAfter(device, 2 * HOUR_MS);
+    expect(screen.getByText(/Couldn't/)).toHaveTextContent(
+      "Couldn't update · last at 08:05. Any of these highways may be closed."
+    );
+  });
+
+  test("a walker's line keeps a closure beside another feed's failure", async () => {
+    await renderApp({
+      scenario: 'blizzard',
+      preferences: { travelMode: 'walker' },
+      failingFeedIds: ['province-advisories'],
+    });
+    expect(
+      screen.getByText(
+        "Closures on Hwy 1 and 75 · Highway advisories: Couldn't update"
+      )
+    ).toBeOnTheScreen();
+  });
+
+  test("a walker's line does not reassure while a feed has failed", async () => {
+    await renderApp({
+      preferences: { travelMode: 'walker' },
+      failingFeedIds: ['province-advisories'],
+    });
+    expect(
+      screen.getByLabelText(
+        "Highways in & out, Highway advisories: Couldn't update"
+      )
+    ).toBeOnTheScreen();
+  });
+
   test('is one line for a walker', async () => {
     await renderApp({
       scenario: 'blizzard',
@@ -71,7 +118,7 @@ describe('the highways card', () => {
     device.apiKeys.province = undefined;
     await launchApp(device);
     expect(
-      screen.getByText(/^Highway conditions · Not set up/)
+      screen.getByText(/^Highway conditions, .* · Not set up/)
     ).toBeOnTheScreen();
     expect(countRequests(device, 'province-')).toBe(0);
   });

@@ -6,19 +6,18 @@ import type { ReactElement } from 'react';
 import { Attribution } from '../../components/Attribution';
 import { CollapsedCard } from '../../components/CollapsedCard';
 import { Section } from '../../components/Section';
-import { useNow } from '../../context/NowContext';
+import type { RoadLevel } from '../../domain/highways/roadCondition';
 import { summarizeHighways } from '../../domain/highways/summarizeHighways';
-import { describeFeedProblem } from '../../helpers/feedStatus';
 import { useHighways } from '../../hooks/useHighways';
 import { usePreferences } from '../../hooks/useUserData';
 import { AdvisoryCard } from './AdvisoryCard';
 import { HighwayStatusList } from './HighwayStatusList';
 
 const TITLE = 'Highways in & out';
+const ADVERSE_LEVELS: RoadLevel[] = ['closed', 'poor', 'fair'];
 
 export function HighwaysCard(): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
   const { travelMode } = usePreferences();
   const highways = useHighways();
   const {
@@ -35,9 +34,10 @@ export function HighwaysCard(): ReactElement {
   );
 
   if (travelMode !== 'driver') {
-    const failedFeed = [conditionsFeed, eventsFeed, advisoriesFeed].find(feed =>
-      describeFeedProblem(feed, now)
-    );
+    const hasDisruption =
+      perimeterClosures.length > 0 ||
+      advisories.length > 0 ||
+      corridors.some(({ status }) => ADVERSE_LEVELS.includes(status.level));
     return (
       <>
         <CollapsedCard
@@ -48,7 +48,8 @@ export function HighwaysCard(): ReactElement {
             perimeterClosures.length,
             advisories.length
           )}
-          feed={failedFeed ?? conditionsFeed}
+          hasDisruption={hasDisruption}
+          feeds={[conditionsFeed, eventsFeed, advisoriesFeed]}
           onPress={openList}
         />
         {attribution}

@@ -3,7 +3,6 @@
 import CircleParkingOff from 'lucide-react-native/icons/circle-parking-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FeedStatusNote } from '../../components/FeedStatusNote';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ScaleBar } from '../../components/ScaleBar';
@@ -29,7 +28,7 @@ export function BanRow({
   zoneText,
   onPress,
 }: Props): ReactElement {
-  const { homeZone, shifts, shiftsFeed } = parking;
+  const { homeZone, shifts } = parking;
   const { zone } = homeZone;
   const isResidential = ban.banKind === 'residential';
   const { headline, detail } = describeBan(ban, homeZone, useNow());
@@ -66,7 +65,6 @@ export function BanRow({
           />
         </View>
       )}
-      {isResidential && <FeedStatusNote feed={shiftsFeed} hasLabel />}
     </>
   );
 }

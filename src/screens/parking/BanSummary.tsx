@@ -23,21 +23,31 @@ function describeNoBan(feed: FeedState, now: number): string {
 
 interface Props {
   parking: Parking;
+  isBelowOfflineBanner?: boolean;
   onPress?(): void;
 }
 
-export function BanSummary({ parking, onPress }: Props): ReactElement {
+export function BanSummary({
+  parking,
+  isBelowOfflineBanner,
+  onPress,
+}: Props): ReactElement {
   const now = useNow();
-  const { bansFeed, homeZone } = parking;
+  const { bansFeed, homeZone, shiftsFeed } = parking;
   const bans = selectDistinctBans(parking.bans, now);
+  const hasResidentialBan = bans.some(ban => ban.banKind === 'residential');
   // A residential ban's own row names the zone.
   const zoneText =
-    homeZone.zone && bans.every(ban => ban.banKind !== 'residential')
+    homeZone.zone && !hasResidentialBan
       ? `your snow zone is ${homeZone.zone}`
       : null;
 
   return (
-    <FeedContent feed={bansFeed}>
+    <FeedContent
+      feed={bansFeed}
+      relatedFeeds={hasResidentialBan ? [shiftsFeed] : []}
+      isBelowOfflineBanner={isBelowOfflineBanner}
+    >
       {bans.length === 0 && (
         <ListRow
           leading={<IconTile icon={CircleParking} />}

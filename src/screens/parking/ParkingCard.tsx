@@ -30,7 +30,8 @@ export function ParkingCard(): ReactElement {
             ? describeBanReason(ban, parking.homeZone, now)
             : 'No ban reported'
         }
-        feed={parking.bansFeed}
+        hasDisruption={ban !== undefined}
+        feeds={[parking.bansFeed]}
         onPress={openParking}
       />
     );

@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildTimestamp } from '../../../dev/fixtures/fixture';
 import { buildBanRow } from '../../../dev/fixtures/parkingFixtures';
 import { buildPlace } from '../../../dev/testing/builders';
-import { press, renderApp, resumeAfter } from '../../../dev/testing/renderApp';
-import { DAY_MS } from '../../domain/time/durations';
+import {
+  flushUpdates,
+  press,
+  renderApp,
+  resumeAfter,
+} from '../../../dev/testing/renderApp';
+import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
 
 const renderWithHome = (home, options = {}) =>
   renderApp({
@@ -38,6 +43,29 @@ test('the details list the shifts of the other zones', async () => {
 test('failed shifts are stated beside a residential ban', async () => {
   await renderWithHome(buildPlace(), { failingFeedIds: ['city-plow-shifts'] });
   expect(screen.getByText("Plow shifts: Couldn't update")).toBeOnTheScreen();
+});
+
+test('bans and shifts that both failed share one line', async () => {
+  const device = await renderWithHome(buildPlace());
+  await press('Details: Parking');
+  device.feedTransport.failingFeedIds = [
+    'city-parking-bans',
+    'city-plow-shifts',
+  ];
+  await resumeAfter(device, HOUR_MS);
+  expect(screen.getByText(/Couldn't update/)).toHaveTextContent(
+    "Couldn't update · last at 07:12"
+  );
+});
+
+test('offline, only the banner gives the age of the bans', async () => {
+  const device = await renderWithHome(buildPlace());
+  await press('Details: Parking');
+  await flushUpdates(() => device.networkMonitor.setOnline(false));
+  await resumeAfter(device, 2 * HOUR_MS);
+  expect(screen.getByText(/07:12/)).toHaveTextContent(
+    "You're offline · showing updates from 07:12"
+  );
 });
 
 test('at noon the annual ban leaves a driver Clear and gives tonight’s hours', async () => {

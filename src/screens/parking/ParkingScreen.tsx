@@ -23,6 +23,7 @@ import {
   isSuspended,
   type ParkingBan,
 } from '../../domain/parking/parkingBan';
+import { getOldestFetchTime } from '../../helpers/feedStatus';
 import { useParking } from '../../hooks/useParking';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useHomePlace } from '../../hooks/useUserData';
@@ -55,9 +56,11 @@ export function ParkingScreen(): ReactElement {
 
   return (
     <Screen refresh={useRefresh()}>
-      <OfflineBanner updatedAt={parking.bansFeed.fetchedAt} />
+      <OfflineBanner
+        updatedAt={getOldestFetchTime([parking.bansFeed, parking.shiftsFeed])}
+      />
       <Card>
-        <BanSummary parking={parking} />
+        <BanSummary parking={parking} isBelowOfflineBanner />
       </Card>
       {!home?.civicAddress && (
         <Card>

@@ -10,11 +10,7 @@ import { Card } from '../../components/Card';
 import { CollapsedCard } from '../../components/CollapsedCard';
 import { Divider } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { useNow } from '../../context/NowContext';
-import { isSourceCurrent } from '../../domain/evidence';
-import { joinDetails } from '../../domain/text';
 import { summarizeTransit } from '../../domain/transit/transitBriefing';
-import { describeFeedProblem } from '../../helpers/feedStatus';
 import { useTransitBriefing } from '../../hooks/useTransitBriefing';
 import { usePreferences } from '../../hooks/useUserData';
 import { EmergencyPlanNotice } from './EmergencyPlanNotice';
@@ -24,28 +20,20 @@ const MAX_ITEM_COUNT = 4;
 
 export function TransitCard(): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
   const { travelMode } = usePreferences();
   const briefing = useTransitBriefing();
-  const { advisoriesFeed, feeds, riderItems } = briefing;
+  const { emergencyPlan, feeds, riderItems } = briefing;
   const openTransit = (): void => navigation.navigate('Transit');
 
   if (travelMode !== 'transit') {
     const disruptions = riderItems.map(item => item.disruption);
-    const isCurrent = feeds.every(feed => isSourceCurrent(feed, now));
-    const problemFeed = feeds.find(feed => describeFeedProblem(feed, now));
-    // What is known stays visible when only another transit feed has failed.
-    const isInformative = isCurrent || disruptions.length > 0;
-    const summary = joinDetails(
-      summarizeTransit({ ...briefing, disruptions }),
-      problemFeed && describeFeedProblem(problemFeed, now)
-    );
     return (
       <CollapsedCard
         icon={BusFront}
         title="Transit"
-        summary={isInformative ? summary : 'Checking…'}
-        feed={isInformative ? advisoriesFeed : (problemFeed ?? advisoriesFeed)}
+        summary={summarizeTransit({ ...briefing, disruptions })}
+        hasDisruption={disruptions.length > 0 || emergencyPlan !== null}
+        feeds={feeds}
         onPress={openTransit}
       />
     );
