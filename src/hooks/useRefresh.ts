@@ -6,7 +6,6 @@ import { AccessibilityInfo } from 'react-native';
 import { useDependencies } from '../context/DependenciesContext';
 import { useSession } from '../context/SessionContext';
 import { useShowToast } from '../context/ToastContext';
-import { formatCount } from '../domain/text';
 import { refreshFeeds } from '../services/feeds/feedQuery';
 import { POSITION_QUERY_KEY } from '../services/session/queryKeys';
 
@@ -27,14 +26,11 @@ export function useRefresh(): Refresh {
     const failedCount = await refreshFeeds(queryClient, clock.now());
     setIsRefreshing(false);
 
-    if (onlineManager.isOnline()) {
-      AccessibilityInfo.announceForAccessibility(
-        failedCount === 0
-          ? 'Updated'
-          : `${formatCount(failedCount, 'source')} couldn't update`
-      );
-    } else {
+    if (!onlineManager.isOnline()) {
       showToast("Pegwise will update when you're back online.");
+    } else if (failedCount === 0) {
+      // useRefreshFailureAnnouncement announces the failures of any refresh.
+      AccessibilityInfo.announceForAccessibility('Updated');
     }
   }
 

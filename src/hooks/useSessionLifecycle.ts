@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import type { AppDependencies } from '../services/appDependencies';
 import { eraseStoredData } from '../services/session/eraseStoredData';
 import { openSession, type Session } from '../services/session/session';
+import { useRefreshFailureAnnouncement } from './useRefreshFailureAnnouncement';
 
 export type SessionState =
   | { status: 'opening' | 'erasing' | 'open_failed' | 'erase_failed' }
@@ -20,6 +21,9 @@ export function useSessionLifecycle(
   dependencies: AppDependencies
 ): SessionLifecycle {
   const [state, setState] = useState<SessionState>({ status: 'opening' });
+  useRefreshFailureAnnouncement(
+    state.status === 'open' ? state.session.queryClient : null
+  );
 
   useEffect(() => {
     const { foregroundMonitor, networkMonitor } = dependencies;
