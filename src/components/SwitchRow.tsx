@@ -1,10 +1,15 @@
-// A row whose trailing control is a switch.
+// A row that toggles its switch when pressed anywhere. The switch overlays the
+// row as a sibling, and is the only control for a screen reader or keyboard.
 
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { WHITE } from '../theme/theme';
+import { spacing, WHITE } from '../theme/theme';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+/** With the row's gap, this clears the widest native switch. */
+const RESERVED_SWITCH_WIDTH = 52;
 
 interface Props {
   leading?: ReactNode;
@@ -22,10 +27,24 @@ export function SwitchRow({
   ...rowProps
 }: Props): ReactElement {
   const { tones } = useTheme();
+  const row = (
+    <ListRow {...rowProps} trailing={<View style={styles.spacer} />} />
+  );
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
+    <View>
+      {isDisabled ? (
+        row
+      ) : (
+        <Touchable
+          role={undefined}
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onChange(!isOn)}
+        >
+          {row}
+        </Touchable>
+      )}
+      <View style={styles.overlay}>
         <Switch
           aria-label={rowProps.title}
           value={isOn}
@@ -35,7 +54,19 @@ export function SwitchRow({
           thumbColor={WHITE}
           trackColor={{ true: tones.clear.fill, false: tones.neutral.fill }}
         />
-      }
-    />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  spacer: { width: RESERVED_SWITCH_WIDTH },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.lg,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
