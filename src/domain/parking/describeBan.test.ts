@@ -18,7 +18,7 @@ const eveningShift = {
 test.each([
   ['12:00', 'Tonight 02:00–07:00'],
   ['01:00', 'Tonight 02:00–07:00'],
-  ['03:00', 'Now 02:00–07:00'],
+  ['03:00', 'No parking now, 02:00–07:00'],
 ])('the annual ban at %s reads "%s"', (time, expected) => {
   expect(
     describeBan(buildBan('annual'), NO_HOME, parseTime(time)).headline

@@ -91,10 +91,15 @@ export function describeBan(
     const isRunning =
       toClockTime(now) >= ban.dailyHours.slice(0, 5) &&
       toClockTime(now) < ban.dailyHours.slice(-5);
-    return {
-      headline: `${isRunning ? 'Now' : 'Tonight'} ${ban.dailyHours}`,
-      detail: joinDetails(ban.title, 'no parking on signed routes'),
-    };
+    return isRunning
+      ? {
+          headline: `No parking now, ${ban.dailyHours}`,
+          detail: joinDetails(ban.title, 'on signed routes'),
+        }
+      : {
+          headline: `Tonight ${ban.dailyHours}`,
+          detail: joinDetails(ban.title, 'no parking on signed routes'),
+        };
   }
   if (ban.banKind !== 'residential') {
     return { headline: `${ban.title} ${period}`, detail: ban.summary };

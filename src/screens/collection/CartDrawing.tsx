@@ -1,4 +1,5 @@
-// A drawn cart for garbage or recycling, or a paper bag for yard waste.
+// A drawn cart for garbage or recycling, or a paper bag for yard waste. It
+// takes an equal share of its row's width.
 
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,18 +24,17 @@ const BODY_COLORS: Record<Stream, string> = {
 
 interface Props {
   stream: Stream;
-  width: number;
 }
 
-export function CartDrawing({ stream, width }: Props): ReactElement {
+export function CartDrawing({ stream }: Props): ReactElement {
   const { icon: Icon } = STREAM_STYLES[stream];
   const fill = BODY_COLORS[stream];
-  const height = (width * VIEW_HEIGHT) / VIEW_WIDTH;
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.drawing}>
       <Svg
-        width={width}
-        height={height}
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
         viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
       >
         {stream === 'yard' ? (
@@ -56,13 +56,20 @@ export function CartDrawing({ stream, width }: Props): ReactElement {
           </>
         )}
       </Svg>
-      <View style={[styles.emblem, { top: height * 0.38 }]}>
-        <Icon size={width * 0.42} color={WHITE} />
+      <View style={styles.emblem}>
+        <Icon size="100%" color={WHITE} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  emblem: { position: 'absolute', alignSelf: 'center' },
+  drawing: { flex: 1, aspectRatio: VIEW_WIDTH / VIEW_HEIGHT },
+  emblem: {
+    position: 'absolute',
+    top: '38%',
+    left: '29%',
+    width: '42%',
+    aspectRatio: 1,
+  },
 });

@@ -35,7 +35,9 @@ export function CollectionPlaceholder({ onRetry }: Props): ReactElement {
       <>
         <View style={[styles.illustration, { backgroundColor }]}>
           {STREAMS.map(stream => (
-            <CartDrawing key={stream} stream={stream} width={68} />
+            <View key={stream} style={styles.cart}>
+              <CartDrawing stream={stream} />
+            </View>
           ))}
         </View>
         <Card>
@@ -108,5 +110,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     borderRadius: radii.hero,
   },
+  cart: { flexDirection: 'row', width: 68 },
   heroSkeleton: { gap: spacing.sm, padding: 20, borderRadius: radii.hero },
 });

@@ -16,7 +16,10 @@ import { useWinnipegTimeNote } from '../../hooks/useWinnipegTimeNote';
 import { radii, spacing } from '../../theme/theme';
 import { CartDrawing } from './CartDrawing';
 
-const MIN_WIDTH_FOR_LARGE_CARTS = 340;
+const MIN_WIDTH_FOR_LARGE_TEXT = 340;
+/** Per container, with its gap. They take the width that the text leaves. */
+const MIN_CART_WIDTH = 26;
+const MAX_CART_WIDTH = 60;
 
 interface Props {
   pickup: Pickup;
@@ -26,11 +29,14 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
   const backgroundColor = useTheme().tones.accent.tint;
   const countdown = formatCountdown(date, useNow());
   const timeNote = useWinnipegTimeNote();
-  // Two carts fit beside "2 days". A narrow phone, a long word or a third
-  // container needs smaller drawings; the last two together need smaller text.
-  const isNarrow = useSafeAreaFrame().width < MIN_WIDTH_FOR_LARGE_CARTS;
-  const isLongWord = countdown === 'Tomorrow';
-  const hasAllStreams = streams.length === STREAMS.length;
+  const isNarrow = useSafeAreaFrame().width < MIN_WIDTH_FOR_LARGE_TEXT;
+  // The longest countdown must leave room for the containers beside it.
+  const hasSmallerText =
+    countdown === 'Tomorrow' && (isNarrow || streams.length === STREAMS.length);
+  const cartWidths = {
+    flexBasis: streams.length * MIN_CART_WIDTH,
+    maxWidth: streams.length * MAX_CART_WIDTH,
+  };
   return (
     <View
       accessible
@@ -42,22 +48,15 @@ export function PickupHero({ pickup: { date, streams } }: Props): ReactElement {
         <AppText variant="overline" tone="accent">
           Next pickup
         </AppText>
-        <AppText
-          variant={isLongWord && hasAllStreams ? 'title' : 'hero'}
-          tone="accent"
-        >
+        <AppText variant={hasSmallerText ? 'title' : 'hero'} tone="accent">
           {countdown}
         </AppText>
         <AppText variant="secondary">{SET_OUT_INSTRUCTION}</AppText>
         {timeNote && <AppText variant="caption">{timeNote}</AppText>}
       </View>
-      <View style={styles.carts}>
+      <View style={[styles.carts, cartWidths]}>
         {streams.map(stream => (
-          <CartDrawing
-            key={stream}
-            stream={stream}
-            width={isNarrow || isLongWord || hasAllStreams ? 42 : 56}
-          />
+          <CartDrawing key={stream} stream={stream} />
         ))}
       </View>
     </View>
@@ -70,10 +69,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    rowGap: spacing.md,
+    gap: spacing.md,
     padding: 20,
     borderRadius: radii.hero,
   },
   text: { gap: 2, maxWidth: '100%' },
-  carts: { flexDirection: 'row', gap: spacing.sm },
+  carts: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -34,7 +34,7 @@ export function HomeSearchPage({ onClose }: PageProps): ReactElement {
     <StepPage title="Your home" onClose={onClose}>
       <PlaceSearch
         label="Home address"
-        placeholder="House number and street"
+        placeholder="Your address"
         emptyQueryContent={
           <EmptyState
             icon={House}
