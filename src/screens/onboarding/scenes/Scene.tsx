@@ -6,7 +6,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
-  Circle,
   Defs,
   G,
   LinearGradient,
@@ -14,6 +13,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
+import { buildCirclePath } from '../../../components/illustrations/shapes';
 import { useTheme } from '../../../context/ThemeContext';
 import { useScenePalette } from './useScenePalette';
 
@@ -24,7 +24,7 @@ const TILE_OFFSETS = [-1170, -780, -390, 0, 390, 780, 1170];
 const SKYLINE_PATH =
   'M0 221v-27h18v-14h20v20h12v-32h22v24h14v-12h18v22h14v-40h10v-8h8v8h6v34h16v-16h22v20h14v-28h20v18h12v14h18v-22h20v-12h16v30h14v-16h22v20h14v-32h20v22h16v-10h24v37z';
 const SNOWBANK_PATH = 'M-1 266q98-14 196-4t196 4v30H-1z';
-const SNOWFLAKES = [
+const SNOWFLAKES: [x: number, y: number, radius: number][] = [
   [24, 46, 2],
   [70, 12, 1.5],
   [112, 58, 1.5],
@@ -40,6 +40,9 @@ const SNOWFLAKES = [
   [12, 118, 1.5],
   [378, 124, 1.5],
 ];
+const SNOWFLAKES_PATH = SNOWFLAKES.map(flake => buildCirclePath(...flake)).join(
+  ''
+);
 
 interface Props {
   children: ReactNode;
@@ -65,9 +68,7 @@ export function Scene({ children }: Props): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect {...FULL_WIDTH} y={0} height={221} fill="url(#sky)" />
-        {SNOWFLAKES.map(([cx, cy, r]) => (
-          <Circle key={cx} cx={cx} cy={cy} r={r} fill={palette.paint} />
-        ))}
+        <Path d={SNOWFLAKES_PATH} fill={palette.paint} />
         {TILE_OFFSETS.map(offset => (
           <G key={offset} transform={`translate(${offset})`}>
             <Path d={SKYLINE_PATH} fill={palette.distant} />

@@ -1,23 +1,21 @@
 // Winnipeg from the Red River: the Legislative Building, the towers of Portage
 // and Main, the human rights museum and the Esplanade Riel.
 
-import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { ROUND_STROKE } from '../../../components/illustrations/shapes';
+import {
+  repeatPath,
+  ROUND_STROKE,
+} from '../../../components/illustrations/shapes';
 import { FULL_WIDTH, Scene } from './Scene';
 import { Cloud, Spruce, Sun, Tower } from './sceneParts';
 import { useScenePalette } from './useScenePalette';
 
-const CABLES_PATH = range(7)
-  .map(index => {
-    const anchor = `M${309 + index * 1.6} ${132 - index * 9}`;
-    return `${anchor}L${278 - index * 13} 226${anchor}L${314 + index * 13} 226`;
-  })
-  .join('');
-const COLUMNS_PATH = range(12, 84, 7)
-  .map(x => `M${x} 199v15`)
-  .join('');
+const CABLES_PATH = repeatPath(7, index => {
+  const anchor = `M${309 + index * 1.6} ${132 - index * 9}`;
+  return `${anchor}L${278 - index * 13} 226${anchor}L${314 + index * 13} 226`;
+});
+const COLUMNS_PATH = repeatPath(11, index => `M${12 + index * 7} 199v15`);
 
 function Legislature(): ReactElement {
   const { ink, near, stone, sun } = useScenePalette();
