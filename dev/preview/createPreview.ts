@@ -19,6 +19,7 @@ import { createLiveTransport } from '../standIns/createLiveTransport';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { wrapSqlJsDatabase } from '../standIns/sqlJsDatabase';
 import { browserConfirmationDialog, browserLinkOpener } from './browserDialogs';
+import { injectFault } from './injectFault';
 import { type PreviewSettings, resolvePosition } from './previewSettings';
 import { openPreviewStorage } from './previewStorage';
 import { seedProfile } from './seedProfile';
@@ -101,6 +102,7 @@ export async function createPreview(
   if (settings.profile) {
     await seedProfile(standIns, settings);
   }
+  await injectFault(standIns, settings.fault);
 
   const cityText = isBuiltCity
     ? `the full city, dated ${await getCityDataDate(cityDatabase)}`

@@ -44,6 +44,10 @@ const settingsSchema = z.object({
     .default('west-broadway'),
   /** Comma-separated feed ids, or "all". */
   fail: z.string().default(''),
+  /** Makes one stand-in fail; see injectFault. */
+  fault: z
+    .enum(['erase', 'erase-pending', 'camera', 'card', 'screen'])
+    .optional(),
   latency: z.coerce.number().default(200),
   /** Overrides the scenario's clock. */
   now: z.iso.datetime({ offset: true }).optional(),

@@ -1,12 +1,12 @@
 // Captures one state in each variant, over the screen's whole scroll length.
 
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import type { ElementHandle, Page } from '@playwright/test';
 import { openState, type ScreenState } from '../states/screenState';
 import { waitUntilIdle } from '../support/previewPage';
 import type { Variant } from './variants';
 
-/** Cuts off lists of hundreds of rows. */
+/** A longer screen gets a second picture, `<state>.end`, of its last part. */
 const MAX_HEIGHT = 6000;
 
 export interface Screenshot {
@@ -17,15 +17,25 @@ export interface Screenshot {
   height: number;
 }
 
-/** Returns the hidden height of the frontmost vertical scroll view. */
-function measureOverflow(page: Page): Promise<number> {
-  return page.evaluate(() => {
+/** Returns the frontmost vertical scroll view, or else the document's root. */
+function findScrollView(page: Page): Promise<ElementHandle<Element>> {
+  return page.evaluateHandle(() => {
     let element = document.elementFromPoint(innerWidth / 2, innerHeight * 0.7);
     while (element && getComputedStyle(element).overflowY !== 'auto') {
       element = element.parentElement;
     }
-    return element ? element.scrollHeight - element.clientHeight : 0;
+    return element ?? document.documentElement;
   });
+}
+
+async function measureOverflow(page: Page): Promise<number> {
+  const scrollView = await findScrollView(page);
+  return scrollView.evaluate(view => view.scrollHeight - view.clientHeight);
+}
+
+async function scrollTo(page: Page, offset: number): Promise<void> {
+  const scrollView = await findScrollView(page);
+  await scrollView.evaluate((view, top) => (view.scrollTop = top), offset);
 }
 
 export async function captureState(
@@ -53,16 +63,25 @@ export async function captureState(
       await page.mouse.move(0, 0);
       openLayoutKey = layoutKey;
     }
-    await waitUntilIdle(page);
-    const filePath = path.join(outputDirectory, name, `${state.name}.png`);
-    await page.screenshot({ path: filePath });
-    screenshots.push({
-      stateName: state.name,
-      variantName: name,
-      filePath,
-      width,
-      height,
-    });
+
+    const capturePicture = async (stateName: string): Promise<void> => {
+      await waitUntilIdle(page);
+      const filePath = path.join(outputDirectory, name, `${stateName}.png`);
+      await page.screenshot({ path: filePath });
+      screenshots.push({
+        stateName,
+        variantName: name,
+        filePath,
+        width,
+        height,
+      });
+    };
+    await capturePicture(state.name);
+    if (height === MAX_HEIGHT) {
+      await scrollTo(page, await measureOverflow(page));
+      await capturePicture(`${state.name}.end`);
+      await scrollTo(page, 0);
+    }
   }
   return screenshots;
 }

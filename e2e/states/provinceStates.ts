@@ -5,6 +5,7 @@ import { buildFeedStates, type ScreenState } from './screenState';
 
 const toHighways = [press('See all: Highways in & out')];
 const toHighway = [press(/^Highway 1, West/)];
+const toCamera = [...toHighway, press(/^Hwy 1 at Headingley/)];
 const toEvents = [press('See all: Events')];
 
 export const PROVINCE_STATES: ScreenState[] = [
@@ -12,7 +13,8 @@ export const PROVINCE_STATES: ScreenState[] = [
   { name: 'highways.blizzard', query: 'scenario=blizzard', steps: toHighways },
   { name: 'highway', steps: toHighway },
   { name: 'highway.blizzard', query: 'scenario=blizzard', steps: toHighway },
-  { name: 'camera', steps: [...toHighway, press(/^Hwy 1 at Headingley/)] },
+  { name: 'camera', steps: toCamera },
+  { name: 'camera.failed', query: 'fault=camera', steps: toCamera },
 
   ...buildFeedStates('events', toEvents),
   { name: 'events.clear', query: 'scenario=clear', steps: toEvents },

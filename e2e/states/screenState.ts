@@ -21,6 +21,9 @@ export interface ScreenState {
 /** No request completes, so the skeletons stay. */
 export const LOADING = 'latency=600000';
 
+/** Data counts as current for a whole hour, so one step would not outdate it. */
+const ADVANCE_TWO_HOURS = [pressInPanel('+1 hour'), pressInPanel('+1 hour')];
+
 async function waitUntilLoaded(page: Page): Promise<void> {
   await waitUntilIdle(page);
   const busyElements = page
@@ -53,7 +56,7 @@ export function buildFeedStates(
         ...steps,
         waitUntilLoaded,
         pressInPanel('Fail all'),
-        pressInPanel('+1 hour'),
+        ...ADVANCE_TWO_HOURS,
         refreshIfOffered,
       ],
     },
@@ -65,7 +68,7 @@ export function buildFeedStates(
         ...steps,
         waitUntilLoaded,
         selectInPanel('Network', 'offline'),
-        pressInPanel('+1 hour'),
+        ...ADVANCE_TWO_HOURS,
       ],
     },
   ];

@@ -1,12 +1,15 @@
 // Today, and the signal, weather and parking screens that it opens.
 
-import { press } from '../support/steps';
+import { getControl, openTab, press, type Step } from '../support/steps';
 import { buildFeedStates, type ScreenState } from './screenState';
 
 const toSignal = [press(/^City Signal/)];
 const toWeather = [press(/^Weather/)];
 const toAirQuality = [press(/^Air quality/)];
 const toParking = [press(/^(Details: Parking|Parking bans)/)];
+
+const waitForCardFallback: Step = page =>
+  getControl(page, /^Couldn't show/).waitFor();
 
 export const TODAY_STATES: ScreenState[] = [
   ...buildFeedStates('today', []),
@@ -18,6 +21,23 @@ export const TODAY_STATES: ScreenState[] = [
   { name: 'today.no-key', query: 'keys=missing&mode=transit', steps: [] },
   { name: 'today.denied', query: 'location=denied', steps: [] },
   { name: 'today.outside-city', query: 'position=brandon', steps: [] },
+  {
+    name: 'today.failed-walker',
+    query:
+      'scenario=blizzard&mode=walker&fail=province-advisories,transit-status',
+    steps: [],
+  },
+
+  {
+    name: 'error-boundary.card',
+    query: 'fault=card',
+    steps: [waitForCardFallback],
+  },
+  {
+    name: 'error-boundary.screen',
+    query: 'fault=screen',
+    steps: [openTab('Map')],
+  },
 
   ...buildFeedStates('signal', toSignal),
   { name: 'signal.blizzard', query: 'scenario=blizzard', steps: toSignal },
@@ -32,6 +52,11 @@ export const TODAY_STATES: ScreenState[] = [
 
   ...buildFeedStates('parking', toParking),
   { name: 'parking.blizzard', query: 'scenario=blizzard', steps: toParking },
+  {
+    name: 'parking.overnight',
+    query: 'scenario=blizzard&now=2027-02-03T08:00:00Z',
+    steps: toParking,
+  },
   { name: 'parking.empty', query: 'scenario=clear', steps: toParking },
   { name: 'parking.no-home', query: 'profile=onboarded', steps: toParking },
 ];

@@ -3,7 +3,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 
 interface Props {
@@ -14,7 +14,7 @@ export function ScreenBoundary({ children }: Props): ReactElement {
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (
-        <View style={styles.fallback}>
+        <ScrollView contentContainerStyle={styles.fallback}>
           <EmptyState
             icon={TriangleAlert}
             tone="watch"
@@ -22,7 +22,7 @@ export function ScreenBoundary({ children }: Props): ReactElement {
             message="Your saved places and settings are safe."
             action={{ label: 'Try again', onPress: resetErrorBoundary }}
           />
-        </View>
+        </ScrollView>
       )}
     >
       {children}
@@ -31,5 +31,5 @@ export function ScreenBoundary({ children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fallback: { flex: 1, justifyContent: 'center' },
+  fallback: { flexGrow: 1, justifyContent: 'center' },
 });

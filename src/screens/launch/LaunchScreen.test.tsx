@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SqlJsUserDatabase } from '../../../dev/standIns/SqlJsUserDatabase';
 import {
   createTestDevice,
@@ -33,6 +34,17 @@ test('confirming to start over leads to a first launch', async () => {
   await launchWithCorruptDatabase();
   await press('Delete all and start over');
   expect(screen.getByText(/not endorsed by any government/)).toBeOnTheScreen();
+});
+
+test('a failed deletion is announced to a screen reader', async () => {
+  const device = await launchWithCorruptDatabase();
+  device.userDatabase.deleteFile.mockRejectedValueOnce(
+    new Error('disk I/O error')
+  );
+  await press('Delete all and start over');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Couldn't delete your data"
+  );
 });
 
 test('a database that failed to open once opens on the next try', async () => {

@@ -2,8 +2,13 @@
 // An unreadable database is never erased without the user's confirmation.
 
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,15 +18,27 @@ import { useConfirmEraseData } from '../../hooks/useConfirmEraseData';
 import type { SessionState } from '../../hooks/useSessionLifecycle';
 import { spacing } from '../../theme/theme';
 
+const TITLES = {
+  erasing: 'Deleting your data…',
+  open_failed: "Couldn't open your saved data",
+  erase_failed: "Couldn't delete your data",
+};
+
 interface Props {
   status: Exclude<SessionState['status'], 'open'>;
   onRetryOpen(): void;
 }
 
 export function LaunchScreen({ status, onRetryOpen }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const eraseData = useEraseData();
   const confirmEraseData = useConfirmEraseData();
+
+  useEffect(() => {
+    if (status !== 'opening') {
+      AccessibilityInfo.announceForAccessibility(TITLES[status]);
+    }
+  }, [status]);
 
   return (
     <ScrollView
@@ -30,9 +47,13 @@ export function LaunchScreen({ status, onRetryOpen }: Props): ReactElement {
     >
       {status === 'erasing' && (
         <>
-          <ActivityIndicator aria-hidden color={colors.secondaryText} />
-          <AppText tone="muted" isCentered>
-            Deleting your data…
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={tones.accent.text}
+          />
+          <AppText variant="rowTitle" isCentered>
+            {TITLES.erasing}
           </AppText>
         </>
       )}
@@ -41,7 +62,7 @@ export function LaunchScreen({ status, onRetryOpen }: Props): ReactElement {
           <EmptyState
             icon={DatabaseZap}
             tone="caution"
-            title="Couldn't open your saved data"
+            title={TITLES.open_failed}
             message="Nothing has been deleted. Check that your phone has free storage and that Pegwise is up to date, then try again."
           />
           <Button label="Try again" onPress={onRetryOpen} />
@@ -57,7 +78,7 @@ export function LaunchScreen({ status, onRetryOpen }: Props): ReactElement {
           <EmptyState
             icon={DatabaseZap}
             tone="disrupted"
-            title="Couldn't delete your data"
+            title={TITLES.erase_failed}
             message="Some of it may still be on this phone. Try again, or uninstall Pegwise to remove everything."
           />
           <Button label="Try again" onPress={eraseData} />
