@@ -4,7 +4,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
 import { isSourceCurrent } from '../domain/evidence';
-import { joinDetails } from '../domain/text';
 import { listFeedProblems } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { Card } from './Card';
@@ -34,16 +33,16 @@ export function CollapsedCard({
   const problems = listFeedProblems(feeds, now);
   const isConfirmed =
     problems.length === 0 && feeds.every(feed => isSourceCurrent(feed, now));
-  const subtitle = joinDetails(
-    (isConfirmed || hasDisruption) && summary,
-    ...problems.map(problem => problem.conciseText)
-  );
+  const lines = [
+    ...(isConfirmed || hasDisruption ? [summary] : []),
+    ...problems.map(problem => problem.conciseText),
+  ];
   return (
     <Card>
       <ListRow
         leading={<IconTile icon={icon} />}
         title={title}
-        subtitle={subtitle || 'Checking…'}
+        subtitle={lines.join('\n') || 'Checking…'}
         hasChevron
         onPress={onPress}
       />

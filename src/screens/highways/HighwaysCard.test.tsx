@@ -87,7 +87,7 @@ describe('the highways card', () => {
     });
     expect(
       screen.getByText(
-        "Closures on Hwy 1 and 75 · Highway advisories: Couldn't update"
+        "Closures on Hwy 1 and 75\nHighway advisories: Couldn't update"
       )
     ).toBeOnTheScreen();
   });

@@ -13,7 +13,8 @@ import { usePreferences } from '../../hooks/useUserData';
 import { AdvisoryCard } from './AdvisoryCard';
 import { HighwayStatusList } from './HighwayStatusList';
 
-const TITLE = 'Highways in & out';
+/** No-break spaces keep "in & out" on one line with large text. */
+const TITLE = 'Highways in\u00A0&\u00A0out';
 const ADVERSE_LEVELS: RoadLevel[] = ['closed', 'poor', 'fair'];
 
 export function HighwaysCard(): ReactElement {
