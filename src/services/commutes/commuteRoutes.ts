@@ -77,17 +77,19 @@ export async function findDetourLine(
   trip: StreetTrip,
   closures: Disruption[]
 ): Promise<LonLat[] | null> {
-  const directLine = await findLine(cityDatabase, trip, []);
   const line = await findLine(cityDatabase, trip, closures);
-  if (!directLine || !line) {
+  if (!line || closures.some(closure => runsAlongClosure(line, closure))) {
     return null;
   }
-  const addedOffStreetMetres =
-    measureOffStreet(line) - measureOffStreet(directLine);
-  const usesClosure = closures.some(closure => runsAlongClosure(line, closure));
-  return usesClosure || addedOffStreetMetres > MAX_ADDED_OFF_STREET_METRES
-    ? null
-    : line;
+  // Most lines pass without a second search for the direct line.
+  const excessMetres = measureOffStreet(line) - MAX_ADDED_OFF_STREET_METRES;
+  if (excessMetres <= 0) {
+    return line;
+  }
+  const directLine = await findLine(cityDatabase, trip, []);
+  return directLine && excessMetres <= measureOffStreet(directLine)
+    ? line
+    : null;
 }
 
 export async function buildTransitRoute(
