@@ -52,17 +52,19 @@ export function useSamplingPlan(): { plan?: SamplingPlan; isError: boolean } {
 }
 
 /**
- * Suspends sampling while the caller is mounted. Every change of the saved
- * routes requests all stops again, so a few in a row would reach the limit.
+ * Returns a function that suspends sampling until the caller unmounts. Every
+ * change of the saved routes requests all stops again, so a few in a row would
+ * reach the limit.
  */
-export function usePauseDelaySampling(): void {
+export function usePauseDelaySampling(): () => void {
   const { queryClient } = useSession();
-  useEffect(() => {
-    queryClient.setQueryData(PAUSE_QUERY_KEY, true);
-    return () => {
+  useEffect(
+    () => () => {
       queryClient.setQueryData(PAUSE_QUERY_KEY, false);
-    };
-  }, [queryClient]);
+    },
+    [queryClient]
+  );
+  return () => queryClient.setQueryData(PAUSE_QUERY_KEY, true);
 }
 
 export function useRouteDelays(): RouteDelays {

@@ -52,7 +52,7 @@ function buildSections(
 }
 
 export function SavedRoutesScreen(): ReactElement {
-  usePauseDelaySampling();
+  const pauseDelaySampling = usePauseDelaySampling();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
@@ -63,6 +63,11 @@ export function SavedRoutesScreen(): ReactElement {
   const [query, setQuery] = useState('');
   // The sections keep their rows, so that none moves under the user's finger.
   const [initialRouteIds] = useState(savedRouteIds);
+
+  function toggleRoute(routeId: string): void {
+    pauseDelaySampling();
+    updatePreferences({ savedRouteIds: xor(savedRouteIds, [routeId]) });
+  }
 
   function renderEmptyContent(): ReactElement {
     if (routes) {
@@ -108,11 +113,7 @@ export function SavedRoutesScreen(): ReactElement {
             option={option}
             isSaved={savedRouteIds.includes(option.id)}
             isUnsampled={plan?.unsampledRouteIds.includes(option.id) ?? false}
-            onToggle={() =>
-              updatePreferences({
-                savedRouteIds: xor(savedRouteIds, [option.id]),
-              })
-            }
+            onToggle={() => toggleRoute(option.id)}
           />
         )}
         emptyContent={renderEmptyContent()}
