@@ -7,7 +7,7 @@ import type { MapLayer } from '../domain/preferences';
 import { closuresFeed } from '../services/feeds/city/closuresFeed';
 import { camerasFeed } from '../services/feeds/province/camerasFeed';
 import { type FeedState, useFeed } from './useFeed';
-import { useUserData } from './useUserData';
+import { usePlaces, usePreferences } from './useUserData';
 
 export type FeedsByLayer = Record<MapLayer, FeedState[]>;
 
@@ -19,8 +19,8 @@ interface MapItems {
 
 export function useMapItems(): MapItems {
   const { ranked, majorEvents: events, feedsByCategory } = useDisruptions();
-  const { places, preferences } = useUserData();
-  const { homePlaceId } = preferences;
+  const places = usePlaces();
+  const { homePlaceId } = usePreferences();
   const closures = useFeed(closuresFeed);
   const cameraFeed = useFeed(camerasFeed);
   const cameras = cameraFeed.records;

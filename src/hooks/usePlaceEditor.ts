@@ -12,7 +12,7 @@ import {
 import { toIsoInstant } from '../domain/time/winnipegTime';
 import { isWithinCity } from '../services/cityDatabase/cityBoundary';
 import { deletePlace, savePlace } from '../services/storage/placeRepository';
-import { useUserData, useWriteUserData } from './useUserData';
+import { usePlaces, useUserData, useWriteUserData } from './useUserData';
 
 interface PlaceEditor {
   schema: ReturnType<typeof createPlaceSchema>;
@@ -23,7 +23,7 @@ interface PlaceEditor {
 /** `place` is null for a new one; repeated saves then write the same row. */
 export function usePlaceEditor(place: Place | null): PlaceEditor {
   const { cityDatabase, clock } = useDependencies();
-  const { places } = useUserData();
+  const places = usePlaces();
   const writeUserData = useWriteUserData();
   const [newPlaceId] = useState(() => nanoid());
 

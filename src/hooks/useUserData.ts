@@ -32,6 +32,10 @@ export function usePreferences(): Preferences {
   return useSelectedUserData(data => data.preferences);
 }
 
+export function usePlaces(): Place[] {
+  return useSelectedUserData(data => data.places);
+}
+
 export function useHomePlace(): Place | null {
   return useSelectedUserData(
     ({ places, preferences }) =>

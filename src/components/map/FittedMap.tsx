@@ -1,11 +1,13 @@
 // A map that fills its parent and frames its own markers and lines.
 
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../context/DependenciesContext';
 import { toLonLat } from '../../domain/geometry/coordinates';
 import { extendRegionNorth, fitRegion } from '../../domain/map/fitRegion';
 import type { MapLine, MapMarker } from '../../domain/map/mapScene';
 import type { MapHandle } from '../../services/appDependencies';
+import { mapColors } from '../../theme/theme';
 
 interface Props {
   markers: MapMarker[];
@@ -24,6 +26,8 @@ export function FittedMap({
   onMarkerPress,
 }: Props): ReactElement {
   const { MapRenderer } = useDependencies();
+  // Creating a map is slow, so it follows the screen's first frame.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const mapRef = useRef<MapHandle>(null);
   const region = extendRegionNorth(
     fitRegion([
@@ -39,6 +43,9 @@ export function FittedMap({
     [lat, lon, latDelta, lonDelta]
   );
 
+  if (!isPastFirstFrame) {
+    return <View style={styles.placeholder} />;
+  }
   return (
     <MapRenderer
       ref={mapRef}
@@ -50,3 +57,7 @@ export function FittedMap({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, backgroundColor: mapColors.land },
+});

@@ -16,7 +16,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { joinDetails } from '../../domain/text';
 import type { Endpoints } from '../../hooks/useCommuteForm';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useUserData } from '../../hooks/useUserData';
+import { usePlaces } from '../../hooks/useUserData';
 import { spacing } from '../../theme/theme';
 import { SavedPlaceSheet } from './SavedPlaceSheet';
 
@@ -56,7 +56,7 @@ export function EndpointFields({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompact();
-  const { places } = useUserData();
+  const places = usePlaces();
   const [openField, setOpenField] = useState<Field | null>(null);
   const [request, setRequest] = useState<PlaceRequest | null>(null);
 

@@ -1,6 +1,6 @@
 // The Map tab: every located item on the dark map, with one panel at a time.
 
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import uniqBy from 'lodash-es/uniqBy';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,11 +23,11 @@ import {
   unprojectFromWorld,
   zoomViewport,
 } from '../../domain/map/viewport';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useDevicePosition } from '../../hooks/useDevicePosition';
 import { useMapItems } from '../../hooks/useMapItems';
 import { usePreferences } from '../../hooks/useUserData';
 import { mapColors } from '../../theme/theme';
+import { BackButtonHandler } from './BackButtonHandler';
 import { ItemListSheet } from './ItemListSheet';
 import { ItemSheet } from './ItemSheet';
 import { LayerSheet } from './LayerSheet';
@@ -49,7 +49,6 @@ type Panel =
 export function MapScreen(): ReactElement {
   const { MapRenderer } = useDependencies();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { mapLayers } = usePreferences();
   const { fix } = useDevicePosition();
@@ -119,7 +118,6 @@ export function MapScreen(): ReactElement {
     onDenied: () => setPanel({ type: 'location_denied' }),
   });
   useFocusRequest(allItems, focusItem);
-  useBackButton(isFocused && hasBottomPanel, closePanel);
 
   const listProps = { feeds, onSelect: focusItem, onClose: closePanel };
   return (
@@ -148,6 +146,7 @@ export function MapScreen(): ReactElement {
           onRecentre={recentre}
           onZoom={zoomDelta => moveTo(zoomViewport(viewport, zoomDelta))}
         />
+        {hasBottomPanel && <BackButtonHandler onBack={closePanel} />}
         {selectedItem && (
           <ItemSheet
             item={selectedItem}

@@ -1,18 +1,17 @@
 // Keeps the status bar legible over the map: light content on a dark fade.
 
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { LightStatusBar } from '../../components/LightStatusBar';
 import { mapColors, spacing } from '../../theme/theme';
 
 export function StatusBarScrim(): ReactElement {
-  const isFocused = useIsFocused();
   const height = useSafeAreaInsets().top + spacing.xl;
   return (
     <View aria-hidden style={[styles.scrim, { height }]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="status-bar-scrim" x1={0} y1={0} x2={0} y2={1}>

@@ -1,6 +1,6 @@
 // The markers and lines to draw for the items in view.
 
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { toDisruptionLines } from '../../components/map/disruptionLines';
 import type { MapItem } from '../../domain/map/mapItem';
 import type { MapLine } from '../../domain/map/mapScene';
@@ -10,6 +10,8 @@ import {
   buildVisibleScene,
   type VisibleScene,
 } from '../../domain/map/visibleScene';
+
+const NO_ITEMS: MapItem[] = [];
 
 function toItemLines({ subject }: MapItem): MapLine[] {
   return subject.type === 'disruption'
@@ -22,9 +24,11 @@ export function useMapScene(
   selectedId: string | null,
   viewport: Viewport
 ): VisibleScene & { lines: MapLine[] } {
+  // The pins follow the map's first frame, and a layer's switch.
+  const deferredItems = useDeferredValue(items, NO_ITEMS);
   const sceneIndex = useMemo(
-    () => buildSceneIndex(items, selectedId),
-    [items, selectedId]
+    () => buildSceneIndex(deferredItems, selectedId),
+    [deferredItems, selectedId]
   );
   return useMemo(() => {
     const scene = buildVisibleScene(sceneIndex, viewport);

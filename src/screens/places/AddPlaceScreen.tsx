@@ -21,7 +21,7 @@ import {
   PLACE_LIMIT_MESSAGE,
 } from '../../domain/places/placeRules';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { useUpdatePreferences, useUserData } from '../../hooks/useUserData';
+import { useUpdatePreferences, usePlaces } from '../../hooks/useUserData';
 import type { StackScreenProps } from '../../navigation/types';
 import { PlaceRow } from './PlaceRow';
 
@@ -32,7 +32,7 @@ export function AddPlaceScreen({
   const navigation = useNavigation();
   const showToast = useShowToast();
   const updatePreferences = useUpdatePreferences();
-  const { places } = useUserData();
+  const places = usePlaces();
 
   const setHome = useExclusiveAction(async (place: Place) => {
     if (await updatePreferences({ homePlaceId: place.id })) {

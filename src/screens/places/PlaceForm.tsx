@@ -24,7 +24,7 @@ import {
   useConfirmDeletePlace,
   usePlaceEditor,
 } from '../../hooks/usePlaceEditor';
-import { useUserData } from '../../hooks/useUserData';
+import { usePlaces } from '../../hooks/useUserData';
 import { spacing } from '../../theme/theme';
 import { AddressConfirmation } from './AddressConfirmation';
 import { HomeSwitch } from './HomeSwitch';
@@ -48,7 +48,7 @@ export function PlaceForm({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { places } = useUserData();
+  const places = usePlaces();
   // Held in state, so that saving does not change the layout as it closes.
   const [opensAsHome] = useState(defaultValues.isHome);
   const [labelChoices] = useState(

@@ -15,7 +15,7 @@ import {
 } from '../../domain/places/placeLocation';
 import { suggestLabel } from '../../domain/places/placeRules';
 import { useNearestAddress } from '../../hooks/useNearestAddress';
-import { useUserData } from '../../hooks/useUserData';
+import { usePlaces, useUserData } from '../../hooks/useUserData';
 import type { StackScreenProps } from '../../navigation/types';
 import { PlaceForm } from './PlaceForm';
 
@@ -89,7 +89,7 @@ function MapPointForm({ point, changedAddress }: MapPointProps): ReactElement {
 export function PlaceFormScreen({
   route: { params },
 }: StackScreenProps<'PlaceForm'>): ReactElement {
-  const { places } = useUserData();
+  const places = usePlaces();
   if ('placeId' in params) {
     return <SavedPlaceForm key={params.placeId} {...params} />;
   }

@@ -1,14 +1,15 @@
 // The Trip Planner: a map, the trip's two ends above it, and the options below.
 
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import { type ReactElement, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { LightStatusBar } from '../../components/LightStatusBar';
 import { LOGO_CLEARANCE } from '../../components/logoClearance';
 import { MapSheetProvider } from '../../context/MapSheetContext';
 import type { Itinerary } from '../../domain/transit/itinerary';
@@ -38,7 +39,6 @@ export function TripPlannerScreen({
     useNavigation<
       NativeStackNavigationProp<RootStackParamList, 'TripPlanner'>
     >();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const defaultOrigin = useDefaultOrigin();
@@ -63,7 +63,7 @@ export function TripPlannerScreen({
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <View
         style={[styles.card, { top: cardTop }]}
         onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
