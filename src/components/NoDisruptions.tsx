@@ -1,4 +1,5 @@
-// An empty list of disruptions. It reassures only if its feeds are current.
+// An empty list of disruptions. It states its feeds' problems, and reassures
+// only if they are all current.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -20,16 +21,9 @@ interface Props {
   feeds: FeedState[];
   title: string;
   message: string;
-  /** States each feed's problem too, so that the caller needs no status notes. */
-  hasStatusNotes?: boolean;
 }
 
-export function NoDisruptions({
-  feeds,
-  title,
-  message,
-  hasStatusNotes,
-}: Props): ReactElement {
+export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
   const now = useNow();
   const { isChecking, missingLabels } = assessEvidence(feeds, now);
   const { refresh } = useRefresh();
@@ -38,10 +32,9 @@ export function NoDisruptions({
     feeds.some(
       feed => feed.status !== 'unavailable' && !isSourceCurrent(feed, now)
     );
-  const notedFeeds = hasStatusNotes ? feeds : [];
 
   if (missingLabels.length > 0 && !isChecking) {
-    const problemLines = listFeedProblems(notedFeeds, now)
+    const problemLines = listFeedProblems(feeds, now)
       .map(problem => problem.labelledText)
       .join('\n');
     return (
@@ -66,7 +59,7 @@ export function NoDisruptions({
           message={message}
         />
       )}
-      <FeedStatusNotes feeds={notedFeeds} />
+      <FeedStatusNotes feeds={feeds} />
     </>
   );
 }

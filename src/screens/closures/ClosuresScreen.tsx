@@ -131,7 +131,6 @@ export function ClosuresScreen(): ReactElement {
               feeds={feeds}
               title={FILTER_TEXT[filter].emptyTitle}
               message="Always follow posted signs and officials."
-              hasStatusNotes
             />
           </Card>
         }

@@ -40,11 +40,14 @@ export function NearbyCard({ scoringFeeds }: Props): ReactElement {
     >
       <Card>
         {items.length > 0 ? (
-          <RowGroup>
-            {items.map(item => (
-              <DisruptionRow key={item.disruption.id} item={item} />
-            ))}
-          </RowGroup>
+          <>
+            <RowGroup>
+              {items.map(item => (
+                <DisruptionRow key={item.disruption.id} item={item} />
+              ))}
+            </RowGroup>
+            <FeedStatusNotes feeds={feedsByMode[travelMode]} />
+          </>
         ) : (
           <NoDisruptions
             feeds={scoringFeeds}
@@ -60,7 +63,6 @@ export function NearbyCard({ scoringFeeds }: Props): ReactElement {
             }
           />
         )}
-        <FeedStatusNotes feeds={feedsByMode[travelMode]} />
       </Card>
       {items.some(item => item.disruption.source === 'province') && (
         <Attribution providerId="province" />
