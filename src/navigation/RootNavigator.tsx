@@ -78,7 +78,7 @@ export function RootNavigator(): ReactElement {
         name="AddPlace"
         component={AddPlaceScreen}
         options={({ route }) => ({
-          title: route.params?.isHome ? 'Set your home' : 'Add a place',
+          title: route.params?.isHome ? 'Your home' : 'Add a place',
         })}
       />
       <Stack.Screen

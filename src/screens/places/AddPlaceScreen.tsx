@@ -92,7 +92,7 @@ export function AddPlaceScreen({
     <KeyboardAwareView>
       <PlaceSearch
         label={isHome ? 'Home address' : 'Search for a place'}
-        placeholder={isHome ? 'House number and street' : 'Address or place'}
+        placeholder={isHome ? 'Your address' : 'Address or place'}
         emptyQueryContent={homeChoices}
         onSelect={selectResult}
       />
