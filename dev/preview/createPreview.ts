@@ -3,13 +3,13 @@
 import mapValues from 'lodash-es/mapValues';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { OfflineMap } from '../../src/components/map/OfflineMap';
 import type { AppDependencies } from '../../src/services/appDependencies';
 import { getCityDataDate } from '../../src/services/cityDatabase/cityMetadata';
 import type { SqlReader } from '../../src/services/storage/sqlDatabase';
 import { createDemoCityDatabase } from '../demoCity/demoCityDatabase';
 import { SCENARIOS } from '../fixtures/fixture';
 import { loadFixtureNetwork } from '../fixtures/fixtureNetwork';
-import { loadBasemap } from '../map/basemapTiles';
 import {
   CITY_DATABASE_PATH,
   PREVIEW_DATA_PATH,
@@ -74,11 +74,8 @@ export async function createPreview(
     isBuiltCity ? await fetchBuiltCity(sqlJs) : createDemoCityDatabase(sqlJs)
   );
 
-  // On a phone this is the work of Google's map and of Transit's server.
-  await Promise.all([
-    loadBasemap(cityDatabase),
-    loadFixtureNetwork(cityDatabase),
-  ]);
+  // Loaded before the app starts, since it is the work of Transit's server.
+  await loadFixtureNetwork(cityDatabase);
 
   const isLive = settings.scenario === 'live';
   const scenario = settings.scenario === 'live' ? 'clear' : settings.scenario;
@@ -117,6 +114,7 @@ export async function createPreview(
       ...standIns,
       ...(isLive && { apiKeys, feedTransport: createLiveTransport() }),
       ...(settings.keys === 'missing' && { apiKeys: {} }),
+      ...(settings.map === 'offline' && { MapRenderer: OfflineMap }),
       confirmationDialog: browserConfirmationDialog,
       linkOpener: browserLinkOpener,
       useFontScale: () => Number(settings.textScale),

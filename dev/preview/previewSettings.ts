@@ -34,6 +34,8 @@ const settingsSchema = z.object({
   keys: z.enum(SETTING_OPTIONS.keys).default('present'),
   /** `built` falls back to the demo city until the database is built. */
   city: z.enum(SETTING_OPTIONS.city).default('built'),
+  /** `offline` is the app's own map, without the preview's drawn streets. */
+  map: z.enum(['streets', 'offline']).default('streets'),
   textScale: z.enum(SETTING_OPTIONS.textScale).default('1'),
   /** A name in POSITIONS, or "lat,lon". */
   position: z
@@ -53,7 +55,14 @@ const settingsSchema = z.object({
   now: z.iso.datetime({ offset: true }).optional(),
   /** Replaces the stored data on load. */
   profile: z
-    .enum(['new', 'onboarded', 'resident', 'long-labels', 'unreadable'])
+    .enum([
+      'new',
+      'onboarded',
+      'resident',
+      'long-labels',
+      'largest',
+      'unreadable',
+    ])
     .optional(),
   /** The travel mode of `profile`. */
   mode: z.enum(TRAVEL_MODES).default('driver'),

@@ -6,6 +6,7 @@ import {
   seedUserData,
   type UserDataSeed,
 } from '../standIns/seedUserData';
+import { buildLargestProfile } from './buildLargestProfile';
 import type { PreviewSettings } from './previewSettings';
 
 /** By place or commute id. Each is at or near the 40-character limit. */
@@ -29,17 +30,18 @@ async function buildSeed(
   { cityDatabase }: StandIns,
   { profile }: PreviewSettings
 ): Promise<UserDataSeed> {
-  if (profile !== 'resident' && profile !== 'long-labels') {
+  if (profile === 'new' || profile === 'onboarded') {
     return {};
   }
   const resident = await buildDemoResident(cityDatabase);
-  return profile === 'resident'
-    ? resident
-    : {
-        ...resident,
-        places: resident.places?.map(lengthenLabel),
-        commutes: resident.commutes?.map(lengthenLabel),
-      };
+  if (profile === 'long-labels') {
+    return {
+      ...resident,
+      places: resident.places?.map(lengthenLabel),
+      commutes: resident.commutes?.map(lengthenLabel),
+    };
+  }
+  return profile === 'largest' ? buildLargestProfile(resident) : resident;
 }
 
 export async function seedProfile(

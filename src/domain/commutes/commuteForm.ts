@@ -6,7 +6,7 @@ import type { Place } from '../places/place';
 import { TRAVEL_MODES } from '../travelMode';
 import type { Commute } from './commute';
 
-const MAX_COMMUTE_COUNT = 10;
+export const MAX_COMMUTE_COUNT = 10;
 
 export const COMMUTE_LIMIT_MESSAGE = `You have ${MAX_COMMUTE_COUNT} commutes, the most Pegwise can scan. Delete one to add another.`;
 
