@@ -10,13 +10,19 @@ import { spacing } from '../theme/theme';
 import { Card } from './Card';
 import { FeedContent } from './FeedContent';
 import { FeedStatusNote } from './FeedStatusNote';
+import { ProgressiveChildren } from './ProgressiveChildren';
 import { SkeletonBlock } from './Skeleton';
+
+/** Two photo cards fill a viewport. */
+const INITIAL_CARD_COUNT = 2;
 
 interface Props {
   feed: FeedState;
   isEmpty: boolean;
   /** Shown when the feed loaded and has nothing to list. */
   emptyContent?: ReactElement;
+  /** Defaults to the shape of a photo card. */
+  skeleton?: ReactElement;
   children?: ReactNode;
 }
 
@@ -37,12 +43,13 @@ export function PhotoFeedContent({
   feed,
   isEmpty,
   emptyContent,
+  skeleton = <PhotoSkeleton />,
   children,
 }: Props): ReactElement {
   if (isEmpty) {
     return (
       <Card>
-        <FeedContent feed={feed} skeleton={<PhotoSkeleton />}>
+        <FeedContent feed={feed} skeleton={skeleton}>
           {emptyContent}
         </FeedContent>
       </Card>
@@ -51,7 +58,9 @@ export function PhotoFeedContent({
   return (
     <>
       <FeedStatusNote feed={feed} isInline />
-      {children}
+      <ProgressiveChildren initialCount={INITIAL_CARD_COUNT}>
+        {children}
+      </ProgressiveChildren>
     </>
   );
 }

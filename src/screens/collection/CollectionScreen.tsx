@@ -5,6 +5,7 @@ import { Attribution } from '../../components/Attribution';
 import { Card } from '../../components/Card';
 import { FeedStatusNotes } from '../../components/FeedStatusNotes';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { ProgressiveChildren } from '../../components/ProgressiveChildren';
 import { RefreshButton } from '../../components/RefreshButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -44,7 +45,7 @@ export function CollectionScreen(): ReactElement {
       />
       <OfflineBanner updatedAt={getOldestFetchTime(feeds)} />
       {schedule && nextPickup ? (
-        <>
+        <ProgressiveChildren initialCount={3}>
           <PickupHero pickup={nextPickup} />
           <MoveNotice pickup={nextPickup} />
           <Card>
@@ -60,7 +61,7 @@ export function CollectionScreen(): ReactElement {
           </Section>
           <ComingPickups pickups={laterPickups.slice(0, COMING_PICKUP_COUNT)} />
           <Attribution providerId="city" />
-        </>
+        </ProgressiveChildren>
       ) : (
         <CollectionPlaceholder onRetry={refresh.refresh} />
       )}

@@ -12,6 +12,7 @@ import { LinkButton } from '../../components/LinkButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PhotoFeedContent } from '../../components/PhotoFeedContent';
 import { RecyclingList } from '../../components/RecyclingList';
+import { SkeletonRows } from '../../components/Skeleton';
 import { useDisruptions } from '../../context/DisruptionsContext';
 import type { EventCategory } from '../../domain/events/formatEvent';
 import { joinDetails } from '../../domain/text';
@@ -60,6 +61,7 @@ export function KidsActivitiesScreen(): ReactElement {
       <PhotoFeedContent
         feed={feed}
         isEmpty={shownItems.length === 0}
+        skeleton={<SkeletonRows rowCount={5} />}
         emptyContent={
           <EmptyState
             icon={ToyBrick}

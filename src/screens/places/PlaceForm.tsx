@@ -3,7 +3,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -95,7 +95,10 @@ export function PlaceForm({
       closeForm();
     }
   });
-  const searchAddress = (): void => navigation.navigate('ChangeAddress');
+  const searchAddress = useCallback(
+    () => navigation.navigate('ChangeAddress'),
+    [navigation]
+  );
 
   // Shown first when the form opens as a home, and otherwise below the switch.
   const confirmation = isHome.value && !location.value.civicAddress && (

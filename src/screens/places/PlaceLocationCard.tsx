@@ -3,7 +3,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +21,8 @@ interface Props {
   onChangeAddress(): void;
 }
 
-export function PlaceLocationCard({
+// Memoized, so that typing a name does not render the map again.
+export const PlaceLocationCard = memo(function PlaceLocationCard({
   location,
   isHome,
   placeId,
@@ -60,4 +61,4 @@ export function PlaceLocationCard({
       </RowGroup>
     </Card>
   );
-}
+});

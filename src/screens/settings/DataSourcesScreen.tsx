@@ -16,7 +16,7 @@ const PROVIDER_IDS = Object.keys(PROVIDERS) as ProviderId[];
 export function DataSourcesScreen(): ReactElement {
   const updates = useFeedUpdates();
   return (
-    <Screen>
+    <Screen initialChildCount={2}>
       <OfflineBanner updatedAt={null} />
       {PROVIDER_IDS.map(providerId => (
         <Section key={providerId} title={PROVIDERS[providerId].name}>

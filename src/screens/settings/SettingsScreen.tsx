@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
   const confirmEraseData = useConfirmEraseData();
 
   return (
-    <Screen>
+    <Screen initialChildCount={3}>
       <Section title="Getting around">
         <TravelModePicker
           selectedValue={preferences.travelMode}
