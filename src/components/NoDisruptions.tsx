@@ -1,5 +1,5 @@
 // An empty list of disruptions. It states its feeds' problems, and reassures
-// only if they are all current.
+// only on current data.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -19,17 +19,24 @@ import { SkeletonRows } from './Skeleton';
 
 interface Props {
   feeds: FeedState[];
+  /** Must all be current to reassure. Defaults to `feeds`. */
+  requiredFeeds?: FeedState[];
   title: string;
   message: string;
 }
 
-export function NoDisruptions({ feeds, title, message }: Props): ReactElement {
+export function NoDisruptions({
+  feeds,
+  requiredFeeds = feeds,
+  title,
+  message,
+}: Props): ReactElement {
   const now = useNow();
-  const { isChecking, missingLabels } = assessEvidence(feeds, now);
+  const { isChecking, missingLabels } = assessEvidence(requiredFeeds, now);
   const { refresh } = useRefresh();
   const canRetry =
     useIsOnline() &&
-    feeds.some(
+    requiredFeeds.some(
       feed => feed.status !== 'unavailable' && !isSourceCurrent(feed, now)
     );
 

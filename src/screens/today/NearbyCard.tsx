@@ -50,7 +50,8 @@ export function NearbyCard({ scoringFeeds }: Props): ReactElement {
           </>
         ) : (
           <NoDisruptions
-            feeds={scoringFeeds}
+            feeds={feedsByMode[travelMode]}
+            requiredFeeds={scoringFeeds}
             title={
               unlocatedText
                 ? 'Nothing found within 2 km'
