@@ -1,5 +1,7 @@
 // Helpers for display text.
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "1 closure" or "2 closures". */
 export function formatCount(
   count: number,
@@ -25,4 +27,14 @@ export function joinDetails(
 
 export function isHttpsUrl(url: string): boolean {
   return /^https:\/\/\S+$/i.test(url);
+}
+
+/** Keeps each number on the same line as the word that follows it. */
+export function preventBreakAfterNumbers(text: string): string {
+  return text.replace(/(\d) (?=\w)/g, `$1${NO_BREAK_SPACE}`);
+}
+
+/** Keeps each number on the same line as the word before it. */
+export function preventBreakBeforeNumbers(text: string): string {
+  return text.replace(/ (?=\d)/g, NO_BREAK_SPACE);
 }

@@ -39,9 +39,9 @@ export function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8, 10));
 }
 
-/** "Monday, January 11", with a no-break space between month and day. */
+/** "Monday, January 11" */
 export function formatLongDate(date: CalendarDate): string {
-  return `${formatWeekday(date)}, ${formatMonth(date)}\u00A0${getDayOfMonth(date)}`;
+  return `${formatWeekday(date)}, ${formatMonth(date)} ${getDayOfMonth(date)}`;
 }
 
 /** "Jan 14", with the year when the date is over six months from `now`. */

@@ -56,5 +56,5 @@ test.each([
 });
 
 test('a long date names the weekday and month', () => {
-  expect(formatLongDate('2027-01-11')).toBe('Monday, January\u00A011');
+  expect(formatLongDate('2027-01-11')).toBe('Monday, January 11');
 });

@@ -18,6 +18,7 @@ import {
   describeMove,
   formatStreams,
 } from '../../domain/collection/describePickup';
+import { preventBreakBeforeNumbers } from '../../domain/text';
 import { formatCountdown, formatLongDate } from '../../domain/time/formatTime';
 import { spacing } from '../../theme/theme';
 import { STREAM_STYLES } from './streamStyles';
@@ -57,7 +58,7 @@ export function PickupCard(): ReactElement {
               />
             }
             title={formatStreams(pickup.streams)}
-            subtitle={formatLongDate(pickup.date)}
+            subtitle={preventBreakBeforeNumbers(formatLongDate(pickup.date))}
             value={formatCountdown(pickup.date, now)}
             onPress={openCollection}
           />

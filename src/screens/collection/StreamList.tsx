@@ -14,6 +14,7 @@ import {
   type Pickup,
   STREAMS,
 } from '../../domain/collection/pickups';
+import { preventBreakBeforeNumbers } from '../../domain/text';
 import { formatCountdown, formatLongDate } from '../../domain/time/formatTime';
 import { toCalendarDate } from '../../domain/time/winnipegTime';
 import { STREAM_STYLES } from './streamStyles';
@@ -42,7 +43,11 @@ export function StreamList({
             key={stream}
             leading={<IconTile {...STREAM_STYLES[stream]} />}
             title={STREAM_LABELS[stream]}
-            subtitle={next ? formatLongDate(next.date) : missingText}
+            subtitle={
+              next
+                ? preventBreakBeforeNumbers(formatLongDate(next.date))
+                : missingText
+            }
             value={next && formatCountdown(next.date, now)}
           />
         );

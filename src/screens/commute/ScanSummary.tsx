@@ -18,15 +18,17 @@ import {
   type ScanStatus,
 } from '../../domain/commutes/scanStatus';
 import { cityRuler, formatDistance } from '../../domain/geometry/distance';
-import { formatCount, joinDetails } from '../../domain/text';
+import {
+  formatCount,
+  joinDetails,
+  preventBreakAfterNumbers,
+} from '../../domain/text';
 import { describeMissingSources } from '../../helpers/feedStatus';
 import type { CommuteScan } from '../../hooks/useCommuteScan';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { spacing, type ToneName } from '../../theme/theme';
 import { CLEAR_DETAIL, describeItems } from './describeScan';
 import { useIsNarrow } from './useIsNarrow';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const STATUS_STYLES: Record<ScanStatus, { icon: LucideIcon; tone: ToneName }> =
   {
@@ -67,11 +69,6 @@ function describeStatus(
   }
 }
 
-/** Keeps each number on the same line as the word that follows it. */
-function preventNumberBreaks(text: string): string {
-  return text.replace(/(\d) (?=\w)/g, `$1${NO_BREAK_SPACE}`);
-}
-
 export function ScanSummary({ scan }: Props): ReactElement {
   const { tones } = useTheme();
   const isNarrow = useIsNarrow();
@@ -96,10 +93,12 @@ export function ScanSummary({ scan }: Props): ReactElement {
         <AppText variant="section" tone={tone}>
           {title}
         </AppText>
-        <AppText variant="secondary">{preventNumberBreaks(detail)}</AppText>
+        <AppText variant="secondary">
+          {preventBreakAfterNumbers(detail)}
+        </AppText>
         {isCompact && (
           <AppText variant="secondary">
-            {joinDetails(routeName, preventNumberBreaks(length))}
+            {joinDetails(routeName, preventBreakAfterNumbers(length))}
           </AppText>
         )}
       </View>
