@@ -4,15 +4,16 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
   type QueryFunction,
+  type QueryKey,
   type SkipToken,
+  skipToken,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useSession } from '../context/SessionContext';
 
 interface Options<Data> {
-  queryKey: [name: string, ...inputs: unknown[]];
+  queryKey: QueryKey;
   queryFn: QueryFunction<Data> | SkipToken;
 }
 
@@ -20,21 +21,18 @@ export function useFocusedQuery<Data>(
   options: Options<Data>
 ): UseQueryResult<Data> {
   const navigation = useNavigation();
-  const { queryClient } = useSession();
-  const [name] = options.queryKey;
+  const query = useQuery({ ...options, enabled: () => navigation.isFocused() });
+  const { data, refetch } = query;
+  const needsData = options.queryFn !== skipToken && data === undefined;
 
+  // React Query does not notice when the result of `enabled` changes.
   useFocusEffect(
     useCallback(() => {
-      queryClient.refetchQueries(
-        {
-          queryKey: [name],
-          type: 'active',
-          predicate: query => query.state.data === undefined,
-        },
-        { cancelRefetch: false }
-      );
-    }, [name, queryClient])
+      if (needsData) {
+        refetch({ cancelRefetch: false });
+      }
+    }, [needsData, refetch])
   );
 
-  return useQuery({ ...options, enabled: () => navigation.isFocused() });
+  return query;
 }
