@@ -45,12 +45,12 @@ function closeSheet() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  jest.clearAllMocks();
   render(buildTree(null));
   fireEvent(getMapView(), 'mapReady');
   fireEvent(getMapView(), 'layout', {
     nativeEvent: { layout: { width: 390, height: 760 } },
   });
+  jest.clearAllMocks();
 });
 afterEach(() => jest.useRealTimers());
 

@@ -66,7 +66,9 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
   const isAnimated = !useReducedMotion() && isInteractive;
   const [initialRegion] = useState(() => toGoogleRegion(props.initialRegion));
   const [isReady, setIsReady] = useState(false);
-  const [targetRegion, setTargetRegion] = useState<Region | null>(null);
+  // Android shows an `initialRegion` that precedes layout at a fixed zoom level,
+  // so it is also the first target.
+  const [targetRegion, setTargetRegion] = useState(initialRegion);
   const appliedRegionRef = useRef<Region>(null);
 
   useImperativeHandle(
@@ -78,7 +80,7 @@ export function GoogleMap({ ref, ...props }: Props): ReactElement {
   // A padded map would fit the region into the strip above the sheet.
   const canMove = isReady && isMeasured && !isCameraPadded;
   useEffect(() => {
-    if (canMove && targetRegion && targetRegion !== appliedRegionRef.current) {
+    if (canMove && targetRegion !== appliedRegionRef.current) {
       appliedRegionRef.current = targetRegion;
       const durationMs = isAnimated ? MOTION_DURATION_MS : 0;
       mapViewRef.current?.animateToRegion(targetRegion, durationMs);

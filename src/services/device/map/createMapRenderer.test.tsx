@@ -136,13 +136,22 @@ describe("Google's map", () => {
     });
   });
 
+  test('fits its initial region again once it is ready and laid out', () => {
+    renderLoadedMap();
+    emitMapEvent('onMapReady');
+    fireEvent(queryGoogleMap(), 'layout', LAYOUT_EVENT);
+    expect(mockAnimateToRegion.mock.calls).toEqual([[GOOGLE_REGION, 200]]);
+  });
+
   test('postpones a move until it is ready and laid out', () => {
     const { ref } = renderLoadedMap();
-    act(() => ref.current.moveToRegion(REGION));
+    act(() => ref.current.moveToRegion({ ...REGION, lon: -97.3 }));
     emitMapEvent('onMapReady');
     expect(mockAnimateToRegion).not.toHaveBeenCalled();
     fireEvent(queryGoogleMap(), 'layout', LAYOUT_EVENT);
-    expect(mockAnimateToRegion.mock.calls).toEqual([[GOOGLE_REGION, 200]]);
+    expect(mockAnimateToRegion.mock.calls).toEqual([
+      [{ ...GOOGLE_REGION, longitude: -97.3 }, 200],
+    ]);
   });
 
   test('reports its region when a move ends', () => {
