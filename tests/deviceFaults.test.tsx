@@ -69,6 +69,20 @@ test('a corrupt cache row that hid a closure does not give Clear', async () => {
   expect(getBadge().getByText("Can't confirm")).toBeOnTheScreen();
 });
 
+test('offline, a list that lost a cache row has a note below the banner', async () => {
+  const device = await renderApp({ scenario: 'blizzard' });
+  await device.userDatabase.executeBatch([
+    {
+      sql: "UPDATE feed_records SET record_json = '{' WHERE feed_id = 'city-closures'",
+    },
+  ]);
+  await relaunchOffline(device);
+  await press('Closures');
+  expect(
+    screen.getByText(/^Street closures: May be out of date/)
+  ).toBeOnTheScreen();
+});
+
 test('after the clock is set back, the cache is no evidence for Clear', async () => {
   const device = await renderApp();
   device.clock.advance(-3 * HOUR_MS);

@@ -4,7 +4,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../context/NowContext';
-import { listFeedProblems } from '../helpers/feedStatus';
+import { isSourceRecent } from '../domain/evidence';
+import { type FeedProblem, listFeedProblems } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { spacing } from '../theme/theme';
@@ -17,8 +18,13 @@ interface Props {
   isConcise?: boolean;
   /** Omits the row padding, inside a padded card. */
   isInline?: boolean;
-  /** Omits "May be out of date" offline, when the banner gives the data's age. */
+  /** Offline, omits a problem of age alone, which the banner states. */
   isBelowOfflineBanner?: boolean;
+}
+
+/** A recent feed is `outdated` when it is incomplete, not because of its age. */
+function isAgeProblem({ feeds, kind }: FeedProblem, now: number): boolean {
+  return kind === 'outdated' && !feeds.some(feed => isSourceRecent(feed, now));
 }
 
 export function FeedStatusNotes({
@@ -27,9 +33,10 @@ export function FeedStatusNotes({
   isInline,
   isBelowOfflineBanner,
 }: Props): ReactElement {
+  const now = useNow();
   const isAgeStated = !useIsOnline() && isBelowOfflineBanner;
-  const problems = listFeedProblems(feeds, useNow()).filter(
-    ({ kind }) => !(isAgeStated && kind === 'outdated')
+  const problems = listFeedProblems(feeds, now).filter(
+    problem => !(isAgeStated && isAgeProblem(problem, now))
   );
   return (
     <>
