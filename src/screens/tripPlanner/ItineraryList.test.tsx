@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createStopScheduleFixture } from '../../../dev/fixtures/stopScheduleFixtures';
+import { buildStatusBody } from '../../../dev/fixtures/transitFixtures';
 import { buildTripPlanBody } from '../../../dev/fixtures/tripPlanBody';
 import { buildPlace } from '../../../dev/testing/builders';
 import { press, renderApp } from '../../../dev/testing/renderApp';
 import { buildRide } from '../../../dev/testing/transitBuilders';
 
 /** Plans a transfer from F8, which is saved and 9 minutes late, to route 22. */
-async function renderTrip(options) {
+async function renderTrip({ fixtures, ...options } = {}) {
   const legs = [buildRide('F8'), buildRide('22')];
   await renderApp({
     preferences: { travelMode: 'transit', savedRouteIds: ['F8'] },
@@ -17,6 +18,7 @@ async function renderTrip(options) {
       'transit-stop-schedule': createStopScheduleFixture({
         F8: [{ dueMinutes: 1, lateMinutes: 9 }],
       }),
+      ...fixtures,
     },
     ...options,
   });
@@ -39,6 +41,15 @@ test('names the used route that is not sampled for delays', async () => {
 
 test('names a saved route too when its sample has failed', async () => {
   await renderTrip({ failingFeedIds: ['transit-stop-schedule'] });
+  expect(
+    screen.getByText('Delays not checked on routes F8 and 22')
+  ).toBeOnTheScreen();
+});
+
+test('names a saved route too during an emergency service plan', async () => {
+  await renderTrip({
+    fixtures: { 'transit-status': () => buildStatusBody('esp-1') },
+  });
   expect(
     screen.getByText('Delays not checked on routes F8 and 22')
   ).toBeOnTheScreen();

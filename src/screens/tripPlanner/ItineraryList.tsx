@@ -51,12 +51,15 @@ export function ItineraryList({
   const now = useNow();
   const timeNote = useWinnipegTimeNote();
   const advisories = useFeed(advisoriesFeed);
-  const serviceStatus = useEmergencyPlan().feed;
+  const { emergencyPlan, feed: serviceStatus } = useEmergencyPlan();
   const { delays, feed: delayFeed, sampledRouteIds } = useRouteDelays();
   const { isChecking } = assessEvidence([advisories], now);
+  // The provider calls its estimates unreliable during an emergency plan.
+  const isSampleReliable =
+    delayFeed !== null && isFeedCurrent(delayFeed, now) && !emergencyPlan;
   const uncheckedRouteIds = listUncheckedRouteIds(
     itineraries,
-    delayFeed && isFeedCurrent(delayFeed, now) ? sampledRouteIds : [],
+    isSampleReliable ? sampledRouteIds : [],
     now
   );
   const unmatchableCount = countUnmatchableAdvisories(advisories.records);
