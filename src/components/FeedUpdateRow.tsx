@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../context/NowContext';
 import { formatCount, joinDetails } from '../domain/text';
 import { formatInstant } from '../domain/time/formatTime';
-import { describeFeedProblem } from '../helpers/feedStatus';
+import { listFeedProblems } from '../helpers/feedStatus';
 import type { FeedState } from '../hooks/useFeed';
 import { getProblemStyle } from './feedProblemStyle';
 import { IconTile } from './IconTile';
@@ -23,10 +23,10 @@ export function FeedUpdateRow({
   rejectedCount = 0,
 }: Props): ReactElement {
   const now = useNow();
-  const problem = describeFeedProblem(feed, now);
+  const [problem] = listFeedProblems([feed], now);
   const update =
     feed.fetchedAt !== null && `Updated ${formatInstant(feed.fetchedAt, now)}`;
-  const statusText = problem ?? update;
+  const statusText = problem?.text ?? update;
 
   if (!statusText) {
     return (
@@ -43,7 +43,7 @@ export function FeedUpdateRow({
     <ListRow
       leading={
         problem ? (
-          <IconTile {...getProblemStyle(feed.status)} />
+          <IconTile {...getProblemStyle(problem.kind)} />
         ) : (
           <IconTile icon={CircleCheck} tone="clear" />
         )

@@ -6,14 +6,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ProblemKind } from '../helpers/feedStatus';
-import type { FeedStatus } from '../hooks/useFeed';
 import type { ToneName } from '../theme/theme';
 
-export function getProblemStyle(status: FeedStatus | ProblemKind): {
+export function getProblemStyle(kind: ProblemKind): {
   icon: LucideIcon;
   tone: ToneName;
 } {
-  switch (status) {
+  switch (kind) {
     case 'offline':
       return { icon: WifiOff, tone: 'neutral' };
     case 'unavailable':

@@ -32,6 +32,7 @@ export interface FeedProblem {
   conciseText: string;
 }
 
+/** Returns null when the feed is current, or has not finished loading. */
 function getProblemKind(feed: FeedState, now: number): ProblemKind | null {
   switch (feed.status) {
     case 'failed':
@@ -61,15 +62,6 @@ function formatProblem(
     text,
     hasTime && fetchedAt !== null && `last at ${formatInstant(fetchedAt, now)}`
   );
-}
-
-/** Returns null when the feed is current, or has not finished loading. */
-export function describeFeedProblem(
-  feed: FeedState,
-  now: number
-): string | null {
-  const kind = getProblemKind(feed, now);
-  return kind && formatProblem(kind, feed.fetchedAt, now);
 }
 
 /** Returns each distinct problem of `allFeeds` once, in their order. */

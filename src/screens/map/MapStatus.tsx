@@ -10,10 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../context/NowContext';
 import { DAY_MS } from '../../domain/time/durations';
-import {
-  describeFeedProblem,
-  getOldestFetchTime,
-} from '../../helpers/feedStatus';
+import { getOldestFetchTime, listFeedProblems } from '../../helpers/feedStatus';
 import type { FeedState } from '../../hooks/useFeed';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePreferences } from '../../hooks/useUserData';
@@ -32,13 +29,14 @@ const CLOSURES_HIDDEN: NoticeProps = {
 };
 
 function describeFeeds(feeds: FeedState[], now: number): NoticeProps | null {
-  const [firstProblem, ...otherProblems] = feeds.flatMap(feed => {
-    const problem = describeFeedProblem(feed, now);
-    return problem ? `${feed.label}: ${problem}` : [];
-  });
+  const [firstProblem, ...otherProblems] = feeds.flatMap(feed =>
+    listFeedProblems([feed], now)
+  );
   if (firstProblem) {
     const text =
-      otherProblems.length === 0 ? firstProblem : 'Map may be incomplete';
+      otherProblems.length === 0
+        ? firstProblem.labelledText
+        : 'Map may be incomplete';
     return { icon: RefreshCwOff, tone: 'watch', text };
   }
   return feeds.some(feed => feed.status === 'loading')

@@ -7,16 +7,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { DisruptionRow } from '../../components/DisruptionRow';
 import { FeedContent } from '../../components/FeedContent';
-import { FeedStatusNote } from '../../components/FeedStatusNote';
 import { FeedStatusNotes } from '../../components/FeedStatusNotes';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SkeletonRows } from '../../components/Skeleton';
-import { useNow } from '../../context/NowContext';
 import { formatRouteList } from '../../domain/transit/routeTitle';
 import { describeUnsampledRoutes } from '../../domain/transit/transitBriefing';
-import { describeFeedProblem } from '../../helpers/feedStatus';
 import type { TransitBriefing } from '../../hooks/useTransitBriefing';
 
 interface Props {
@@ -29,12 +26,10 @@ export function SavedRouteUpdates({
   maxItemCount,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const now = useNow();
   const { advisoriesFeed, feeds, undelayedRouteIds, unsampledRouteIds } =
     briefing;
   const openSavedRoutes = (): void => navigation.navigate('SavedRoutes');
   const hasData = feeds.some(feed => feed.fetchedAt !== null);
-  const problems = new Set(feeds.map(feed => describeFeedProblem(feed, now)));
 
   return (
     <>
@@ -42,7 +37,7 @@ export function SavedRouteUpdates({
         {briefing.riderItems.slice(0, maxItemCount).map(item => (
           <DisruptionRow key={item.disruption.id} item={item} />
         ))}
-        {!hasData && <FeedContent feed={advisoriesFeed}>{null}</FeedContent>}
+        {!hasData && <FeedContent feed={advisoriesFeed} />}
         {hasData && feeds.some(feed => feed.status === 'loading') && (
           <SkeletonRows />
         )}
@@ -76,12 +71,7 @@ export function SavedRouteUpdates({
           />
         )}
       </RowGroup>
-      {hasData &&
-        (problems.size === 1 ? (
-          <FeedStatusNote feed={advisoriesFeed} />
-        ) : (
-          <FeedStatusNotes feeds={feeds} />
-        ))}
+      {hasData && <FeedStatusNotes feeds={feeds} isConcise />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { useNow } from '../../context/NowContext';
 import { useTheme } from '../../context/ThemeContext';
-import { describeFeedProblem } from '../../helpers/feedStatus';
+import { listFeedProblems } from '../../helpers/feedStatus';
 import type { FeedState } from '../../hooks/useFeed';
 import { radii, spacing } from '../../theme/theme';
 
@@ -30,14 +30,14 @@ export function MetricCard({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const problem = describeFeedProblem(feed, useNow());
+  const [problem] = listFeedProblems([feed], useNow());
   const isLoading = !value && feed.isFetching;
   const spokenValue =
     value?.spokenText ?? (isLoading ? 'Loading' : 'Unavailable');
 
   return (
     <Touchable
-      aria-label={[`${feed.label}: ${spokenValue}`, problem]
+      aria-label={[`${feed.label}: ${spokenValue}`, problem?.text]
         .filter(Boolean)
         .join('. ')}
       onPress={onPress}
