@@ -22,3 +22,13 @@ test('close markers are kept when they alone set the scale', () => {
 
   expect(removeOverlaps(markers, 0.25)).toHaveLength(2);
 });
+
+test("a short trip's destination is kept beside its origin", () => {
+  const markers = [
+    { ...buildMarker('origin', 49.8), kind: 'origin' as const },
+    { ...buildMarker('destination', 49.8005), kind: 'destination' as const },
+    buildMarker('closure', 49.803),
+  ];
+
+  expect(removeOverlaps(markers, 0.25)).toHaveLength(3);
+});

@@ -7,7 +7,7 @@ import type { MapMarker } from './mapScene';
 
 /**
  * Drops each marker that is nearer to an earlier one than `spacingRatio` times
- * the diagonal of the markers' bounds.
+ * the diagonal of the markers' bounds. A trip's destination is never dropped.
  */
 export function removeOverlaps(
   markers: MapMarker[],
@@ -19,7 +19,10 @@ export function removeOverlaps(
     measureDistance({ lat: south, lon: west }, { lat: north, lon: east });
   const kept: MapMarker[] = [];
   for (const marker of markers) {
-    if (kept.every(other => measureDistance(marker, other) >= minMetres)) {
+    const isSpaced = kept.every(
+      other => measureDistance(marker, other) >= minMetres
+    );
+    if (isSpaced || marker.kind === 'destination') {
       kept.push(marker);
     }
   }
