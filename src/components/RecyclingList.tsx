@@ -1,4 +1,4 @@
-// A long list of recycled rows, whose first frame has only the visible ones.
+// A long list of recycled rows.
 
 import { useScrollToTop } from '@react-navigation/native';
 import {
@@ -6,7 +6,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import type { Refresh } from '../hooks/useRefresh';
 
 /** The height, in points, rendered beyond each edge of the viewport. */
@@ -28,7 +28,7 @@ export function RecyclingList<Item>({
   return (
     <FlashList
       ref={listRef}
-      drawDistance={useDeferredValue(DRAW_DISTANCE, 0)}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={OVERRIDE_PROPS}
       // Filtering and ranking reorder the rows, so none is worth anchoring to.
       maintainVisibleContentPosition={{ disabled: true }}
