@@ -83,7 +83,7 @@ export function HighwayScreen({
     isConfirmed && !events.some(({ item }) => item.type === 'road_closure');
 
   return (
-    <Screen refresh={refresh} initialChildCount={5}>
+    <Screen refresh={refresh}>
       <OfflineBanner
         updatedAt={getOldestFetchTime([conditionsFeed, eventsFeed])}
       />

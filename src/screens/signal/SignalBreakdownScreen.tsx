@@ -59,7 +59,7 @@ export function SignalBreakdownScreen(): ReactElement {
   const scoreText = `Score ${result.score}${result.level ? '' : ' so far'}`;
 
   return (
-    <Screen refresh={useRefresh()} initialChildCount={3}>
+    <Screen refresh={useRefresh()}>
       <OfflineBanner updatedAt={getOldestFetchTime(feeds)} />
       <Card isPadded>
         <SignalHeadline result={result} subtitle={scoreText} />

@@ -26,7 +26,7 @@ export function TransitScreen(): ReactElement {
   const hasSavedRoutes = savedRouteIds.length > 0;
 
   return (
-    <Screen refresh={useRefresh()} initialChildCount={4}>
+    <Screen refresh={useRefresh()}>
       <OfflineBanner updatedAt={getOldestFetchTime(feeds)} />
       <EmergencyPlanNotice />
       <Button

@@ -46,7 +46,7 @@ export function WeatherScreen(): ReactElement {
   const periods = conditions?.periods.slice(0, MAX_PERIOD_COUNT) ?? [];
 
   return (
-    <Screen refresh={useRefresh()} initialChildCount={5}>
+    <Screen refresh={useRefresh()}>
       <OfflineBanner updatedAt={weather.fetchedAt} />
       <Card>
         <FeedContent feed={weather} skeleton={<SkeletonReading />}>
