@@ -56,7 +56,7 @@ function toDisruption(row: z.infer<typeof rowSchema>, now: number): Disruption {
 }
 
 /** Gives each disruption the positions of those of its stops that are known. */
-export async function locateStops(
+async function locateStops(
   disruptions: Disruption[],
   cityDatabase: SqlReader
 ): Promise<Disruption[]> {
