@@ -21,12 +21,12 @@ function describeLevel(
   return highways.length > 0 && `${phrase} Hwy ${formatList(uniq(highways))}`;
 }
 
-/** Names only the most serious thing that is reported. */
-export function summarizeHighways(
+/** Names the most serious disruption that is reported; false without one. */
+export function describeWorstDisruption(
   findings: CorridorFinding[],
   perimeterClosureCount: number,
   advisoryCount: number
-): string {
+): string | false {
   return (
     describeLevel(findings, 'closed', 'Closures on') ||
     (perimeterClosureCount > 0 &&
@@ -34,7 +34,17 @@ export function summarizeHighways(
     describeLevel(findings, 'poor', 'Poor driving on') ||
     (advisoryCount > 0 &&
       formatCount(advisoryCount, 'travel advisory', 'travel advisories')) ||
-    describeLevel(findings, 'fair', 'Use caution on') ||
+    describeLevel(findings, 'fair', 'Use caution on')
+  );
+}
+
+export function summarizeHighways(
+  findings: CorridorFinding[],
+  perimeterClosureCount: number,
+  advisoryCount: number
+): string {
+  return (
+    describeWorstDisruption(findings, perimeterClosureCount, advisoryCount) ||
     describeLevel(findings, 'unknown', "Can't confirm") ||
     'Reported bare within 100 km'
   );

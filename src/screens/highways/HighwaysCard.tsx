@@ -6,8 +6,10 @@ import type { ReactElement } from 'react';
 import { Attribution } from '../../components/Attribution';
 import { CollapsedCard } from '../../components/CollapsedCard';
 import { Section } from '../../components/Section';
-import type { RoadLevel } from '../../domain/highways/roadCondition';
-import { summarizeHighways } from '../../domain/highways/summarizeHighways';
+import {
+  describeWorstDisruption,
+  summarizeHighways,
+} from '../../domain/highways/summarizeHighways';
 import { useHighways } from '../../hooks/useHighways';
 import { usePreferences } from '../../hooks/useUserData';
 import { AdvisoryCard } from './AdvisoryCard';
@@ -15,7 +17,6 @@ import { HighwayStatusList } from './HighwayStatusList';
 
 /** No-break spaces keep "in & out" on one line with large text. */
 const TITLE = 'Highways in\u00A0&\u00A0out';
-const ADVERSE_LEVELS: RoadLevel[] = ['closed', 'poor', 'fair'];
 
 export function HighwaysCard(): ReactElement {
   const navigation = useNavigation();
@@ -36,9 +37,11 @@ export function HighwaysCard(): ReactElement {
 
   if (travelMode !== 'driver') {
     const hasDisruption =
-      perimeterClosures.length > 0 ||
-      advisories.length > 0 ||
-      corridors.some(({ status }) => ADVERSE_LEVELS.includes(status.level));
+      describeWorstDisruption(
+        corridors,
+        perimeterClosures.length,
+        advisories.length
+      ) !== false;
     return (
       <>
         <CollapsedCard
