@@ -118,7 +118,9 @@ describe('the highways card', () => {
     device.apiKeys.province = undefined;
     await launchApp(device);
     expect(
-      screen.getByText(/^Highway conditions, .* · Not set up/)
+      screen.getByText(
+        'Highway conditions, highway closures and highway advisories · Not set up in this version'
+      )
     ).toBeOnTheScreen();
     expect(countRequests(device, 'province-')).toBe(0);
   });
