@@ -81,7 +81,9 @@ export async function findRoute(
     measureDistance(request.origin, request.destination) *
       EXPECTED_DETOUR_RATIO +
     EXPECTED_DETOUR_MARGIN_METRES;
-  for (const radii of RADII_BY_PASS) {
+  // The other modes read every minor street in their first pass.
+  const passCount = request.mode === 'driver' ? RADII_BY_PASS.length : 1;
+  for (const radii of RADII_BY_PASS.slice(0, passCount)) {
     const selection = selectTiles(request, expectedMetres, radii);
     const route = await searchWithTiles(selection);
     if (route && route.distanceMetres <= expectedMetres) {
