@@ -10,9 +10,14 @@ interface Props {
 }
 
 export function ProgressiveChildren({
-  initialCount,
+  initialCount = Infinity,
   children,
 }: Props): ReactNode {
-  const renderedCount = useDeferredValue(Infinity, initialCount);
-  return Children.toArray(children).slice(0, renderedCount);
+  const allChildren = Children.toArray(children);
+  // Any initial value schedules a second render, even with nothing to add.
+  const renderedCount = useDeferredValue(
+    Infinity,
+    allChildren.length > initialCount ? initialCount : undefined
+  );
+  return allChildren.slice(0, renderedCount);
 }

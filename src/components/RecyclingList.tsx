@@ -9,7 +9,7 @@ import {
 import { type ReactElement, useRef } from 'react';
 import type { Refresh } from '../hooks/useRefresh';
 
-/** The height, in points, rendered beyond each edge of the viewport. */
+/** Points rendered beyond the viewport: the phone's default, on every platform. */
 const DRAW_DISTANCE = 250;
 /** Each batch costs a layout pass; FlashList's default batch is 2 rows. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
