@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { buildMapProps } from '../../../dev/testing/mapBuilders';
 import { ThemeContext } from '../../context/ThemeContext';
 import { lightTheme } from '../../theme/theme';
 import { OfflineMap } from './OfflineMap';
@@ -20,18 +20,11 @@ const MARKER = {
 };
 
 function renderMap(overrides = {}) {
-  const props = {
-    ref: createRef(),
+  const props = buildMapProps({
     initialRegion: REGION,
     markers: [MARKER],
-    lines: [],
-    isInteractive: true,
-    onRegionChange: jest.fn(),
-    onMarkerPress: jest.fn(),
-    onPress: jest.fn(),
-    onLongPress: jest.fn(),
     ...overrides,
-  };
+  });
   render(
     <GestureHandlerRootView>
       <ThemeContext value={lightTheme}>

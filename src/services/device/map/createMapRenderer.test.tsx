@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { buildMapProps } from '../../../../dev/testing/mapBuilders';
 import { mockAnimateToRegion } from '../../../../dev/testing/mapsMock';
 import { ThemeContext } from '../../../context/ThemeContext';
 import { lightTheme } from '../../../theme/theme';
@@ -30,18 +30,11 @@ const LAYOUT_EVENT = { nativeEvent: { layout: { width: 390, height: 760 } } };
 
 function renderMap({ apiKey = 'key', ...overrides } = {}) {
   const MapRenderer = createMapRenderer(apiKey);
-  const props = {
-    ref: createRef(),
+  const props = buildMapProps({
     initialRegion: REGION,
     markers: [CLUSTER],
-    lines: [],
-    isInteractive: true,
-    onRegionChange: jest.fn(),
-    onMarkerPress: jest.fn(),
-    onPress: jest.fn(),
-    onLongPress: jest.fn(),
     ...overrides,
-  };
+  });
   const buildTree = changes => (
     <GestureHandlerRootView>
       <ThemeContext value={lightTheme}>
